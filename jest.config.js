@@ -1,0 +1,47 @@
+const ESM_PACKAGE_PREFIXES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@shopify/flash-list',
+  '@iconify-icons',
+  'n2words',
+];
+
+/** Directories whose tests import no React Native code and so run once, in plain Node. */
+const NODE_TEST_DIRECTORIES = ['app/domain', 'app/storage', 'app/stores', 'tests/native'];
+
+const sharedConfig = {
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/app/$1',
+    '^@(dev|modules|tests)/(.*)$': '<rootDir>/$1/$2',
+  },
+  transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGE_PREFIXES.join('|')}))`],
+};
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+    testMatch: ['<rootDir>/{app,dev,tests}/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testMatch: NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
