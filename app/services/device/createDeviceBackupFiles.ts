@@ -1,0 +1,40 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { BackupFiles } from '../BackupFiles';
+
+const EXPORT_DIRECTORY_NAME = 'exports';
+
+/** The receiver may still be reading when the share sheet closes, so exports go at next launch. */
+function deletePreviousExports(directory: Directory): void {
+  try {
+    if (directory.exists) directory.delete();
+  } catch {
+    // A failed cleanup must not stop the launch. The system also clears the cache directory.
+  }
+}
+
+export function createDeviceBackupFiles(): BackupFiles {
+  const exportDirectory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+  deletePreviousExports(exportDirectory);
+
+  return {
+    shareFile: async ({ name, content }, anchor) => {
+      exportDirectory.create({ idempotent: true });
+      const file = new File(exportDirectory, name);
+      file.write(content);
+      await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json', anchor });
+    },
+
+    pickFile: async () => {
+      // Android providers often label JSON with another MIME type, so the picker has no filter.
+      const { assets } = await getDocumentAsync({ type: '*/*' });
+      const asset = assets?.[0];
+      if (!asset) return null;
+      // The provider may omit `asset.size`. The copy in the cache directory always has a size.
+      const file = new File(asset.uri);
+      return { sizeBytes: file.size, readText: () => file.text() };
+    },
+  };
+}
