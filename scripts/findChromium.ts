@@ -1,0 +1,15 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns `CHROMIUM_PATH` if it is set, and otherwise the first Chromium on `PATH`. */
+export function findChromium(): string {
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+  const executablePath = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+    .find((candidatePath) => existsSync(candidatePath));
+  if (!executablePath) throw new Error('Chromium is not on PATH and CHROMIUM_PATH is not set');
+  return executablePath;
+}
