@@ -1,0 +1,35 @@
+import type { RecallEvidence } from './applyRecallEvidence';
+import type { WordOp } from '../records/recitation';
+import type { IndexRange } from '../text/types';
+
+interface ScoredRun {
+  wordRange: IndexRange;
+  /** With or without the `match` ops. */
+  ops: readonly WordOp[];
+  /** The words that were hidden when the run started. In the blank view, that is every word. */
+  hiddenIndexes: Iterable<number>;
+  hintedIndexes: Iterable<number>;
+  notReachedIndex: number | null;
+}
+
+/** Visible words and words that the speaker did not reach are no evidence. */
+export function getRecitationEvidence(run: ScoredRun): RecallEvidence {
+  const hiddenIndexes = new Set(run.hiddenIndexes);
+  const failedIndexes = new Set(run.hintedIndexes);
+  for (const { type, index } of run.ops) {
+    if (type === 'drop' || type === 'sub') failedIndexes.add(index);
+  }
+
+  const reachedRange = {
+    start: run.wordRange.start,
+    end: run.notReachedIndex ?? run.wordRange.end,
+  };
+  const recalledIndexes = [];
+  const missedIndexes = [];
+  for (let index = reachedRange.start; index < reachedRange.end; index++) {
+    if (!hiddenIndexes.has(index)) continue;
+    if (failedIndexes.has(index)) missedIndexes.push(index);
+    else recalledIndexes.push(index);
+  }
+  return { practicedRanges: [reachedRange], recalledIndexes, missedIndexes };
+}
