@@ -1,0 +1,29 @@
+/**
+ * Control characters, soft hyphens, zero-width spaces, direction marks, object placeholders and the
+ * CR of a CRLF. U+200C and U+200D stay, because they shape Persian, Indic scripts and emoji.
+ */
+const INVISIBLE_PATTERN =
+  // eslint-disable-next-line no-control-regex -- Text copied from a PDF holds control characters.
+  /[\0-\x08\x0E-\x1F\x7F-\x84\x86-\x9F\xAD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF\uFFFC]|\r(?=\r?\n)/g;
+
+const LINE_ENDING_PATTERN = /[\r\v\f\x85\u2028\u2029]/g;
+
+/** Removes invisible characters and turns every line ending into LF. */
+export function cleanText(body: string): string {
+  return body.replace(INVISIBLE_PATTERN, '').replace(LINE_ENDING_PATTERN, '\n');
+}
+
+/**
+ * Returns a function that converts an offset in `cleanText(body)` to an offset in `body`, after any
+ * characters removed at that offset. It must be called with ascending offsets.
+ */
+export function createOffsetConverter(body: string): (cleanOffset: number) => number {
+  const removedOffsets = Array.from(body.matchAll(INVISIBLE_PATTERN), (match) => match.index);
+  let removedCount = 0;
+  return (cleanOffset) => {
+    while ((removedOffsets[removedCount] ?? Infinity) <= cleanOffset + removedCount) {
+      removedCount += 1;
+    }
+    return cleanOffset + removedCount;
+  };
+}

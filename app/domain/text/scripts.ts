@@ -1,0 +1,31 @@
+/** The content of a regular expression class for Han characters and kana. Needs the `u` flag. */
+export const HAN_AND_KANA = String.raw`\u3005-\u3007\u3041-\u3096\u309D-\u309F\u30A1-\u30FA\u30FC-\u30FF\u3400-\u4DBF\u4E00-\u9FFF\uF900-\uFAFF\uFF66-\uFF9D\u{20000}-\u{323AF}`;
+
+const HAN_OR_KANA_PATTERN = new RegExp(`[${HAN_AND_KANA}]`, 'u');
+const WIDE_CHARACTER_PATTERN = /[\u3000-\u9FFF\uAC00-\uD7A3\uFF01-\uFF60]+/g;
+const ZERO_WIDTH_PATTERN = /[\u0300-\u036F\u0591-\u05C7\u064B-\u065F]+/g;
+
+export function hasHanOrKana(text: string): boolean {
+  return HAN_OR_KANA_PATTERN.test(text);
+}
+
+export function startsWithUpperCase(text: string): boolean {
+  const firstCharacter = text.charAt(0);
+  return firstCharacter !== firstCharacter.toLowerCase();
+}
+
+export function startsWithLowerCase(text: string): boolean {
+  const firstCharacter = text.charAt(0);
+  return firstCharacter !== firstCharacter.toUpperCase();
+}
+
+/** Whether `text` has an upper-case letter and no lower-case letter. */
+export function isUpperCase(text: string): boolean {
+  return text === text.toUpperCase() && text !== text.toLowerCase();
+}
+
+/** Returns the columns that `text` occupies: two for an East Asian character, none for a mark. */
+export function measureWidth(text: string): number {
+  const wideCount = text.length - text.replace(WIDE_CHARACTER_PATTERN, '').length;
+  return text.replace(ZERO_WIDTH_PATTERN, '').length + wideCount;
+}
