@@ -32,15 +32,15 @@ const config: ExpoConfig = {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
       NSPrivacyCollectedDataTypes: [],
-      // The union of the dependencies' manifests, which static linking can leave out of the app.
+      // The APIs that dependencies call. Static linking can leave their own manifests out.
       NSPrivacyAccessedAPITypes: [
         {
           NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryDiskSpace',
-          NSPrivacyAccessedAPITypeReasons: ['85F4.1', 'E174.1'],
+          NSPrivacyAccessedAPITypeReasons: ['E174.1'],
         },
         {
           NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryFileTimestamp',
-          NSPrivacyAccessedAPITypeReasons: ['0A2A.1', '3B52.1', 'C617.1'],
+          NSPrivacyAccessedAPITypeReasons: ['3B52.1', 'C617.1'],
         },
         {
           NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategorySystemBootTime',
