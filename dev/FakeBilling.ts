@@ -1,8 +1,7 @@
-import { add } from 'date-fns/add';
-
 import { deriveEntitlement, type OwnedPlan } from '@/domain/entitlement/deriveEntitlement';
 import type { PlanId } from '@/domain/records/entitlement';
 import type { BillingService, Offer, PurchaseResult } from '@/services/BillingService';
+import { add } from 'date-fns/add';
 
 const BILLING_PERIODS = { monthly: { months: 1 }, yearly: { years: 1 } };
 

@@ -10,11 +10,12 @@ export interface Offer {
 
 /**
  * `pending` awaits approval or payment (Ask to Buy, cash). `unverified` was reported as bought, but
- * ownership could not be confirmed. Either may be charged.
+ * ownership could not be confirmed. Either may be charged. `unreachable` failed before the store's
+ * sheet opened, so it cannot have been charged.
  */
 export type PurchaseResult =
   | { status: 'ok'; entitlement: Entitlement }
-  | { status: 'cancelled' | 'failed' | 'pending' | 'unverified' };
+  | { status: 'cancelled' | 'failed' | 'pending' | 'unverified' | 'unreachable' };
 
 /** The platform's store. A promise rejects when the store gives no answer. */
 export interface BillingService {
