@@ -1,6 +1,6 @@
 import { getSpokenText } from './getSpokenText';
 import { getRangeLength } from './ranges';
-import { hasHanOrKana } from './scripts';
+import { isUnspacedScript } from './scripts';
 import type { IndexRange, Line, ParsedText, Section } from './types';
 
 /** A paragraph with fewer words merges with a neighbor. A four-line stanza usually has more. */
@@ -9,7 +9,7 @@ const TARGET_MIN_WORD_COUNT = 30;
 const TARGET_MAX_WORD_COUNT = 120;
 
 const TITLE_WORD_COUNT = 5;
-const HAN_AND_KANA_TITLE_WORD_COUNT = 10;
+const UNSPACED_TITLE_WORD_COUNT = 10;
 const MAX_TITLE_LENGTH = 80;
 
 type Content = Omit<ParsedText, 'sections'>;
@@ -85,8 +85,8 @@ function truncateTitle(title: string): string {
 
 function quoteFirstWords(content: Content, wordRange: IndexRange): string {
   const firstWord = content.words[wordRange.start];
-  const maxWordCount = hasHanOrKana(firstWord?.text ?? '')
-    ? HAN_AND_KANA_TITLE_WORD_COUNT
+  const maxWordCount = isUnspacedScript(firstWord?.text ?? '')
+    ? UNSPACED_TITLE_WORD_COUNT
     : TITLE_WORD_COUNT;
   const wordEnd = Math.min(wordRange.start + maxWordCount, wordRange.end);
   const firstWords = getSpokenText(content, {

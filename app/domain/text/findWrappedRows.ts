@@ -1,118 +1,101 @@
 import type { Row } from './readRows';
-import { isUpperCase, measureWidth, startsWithUpperCase } from './scripts';
-import { endsWithTerminator } from './sentenceEnds';
+import { listBreaksByBlock, type RowBreak } from './rowBreaks';
 
-/** Metrical verse has rows of even width, up to about this many columns. */
-const MAX_METRICAL_WIDTH = 54;
-/** Narrower text counts as wrapped only when at least this many rows fit its width exactly. */
-const MIN_NARROW_SAMPLE_COUNT = 5;
 const MIN_WRAP_WIDTH = 28;
-/** A block with fewer breaks uses the wrap width of the whole text. */
-const MIN_BLOCK_BREAK_COUNT = 5;
+const MAX_WRAP_WIDTH = 150;
+/** Metrical verse also has rows of even width, up to about this many columns. */
+const MAX_METRICAL_WIDTH = 54;
+/** Fewer breaks than this are weak evidence. */
+const MIN_SAMPLE_COUNT = 5;
 /** In a proportional font, full rows differ in character count by up to this share. */
 const WIDTH_TOLERANCE = 0.2;
 /** A row that ends a sentence may also end its paragraph, so it must be closer to full. */
 const SENTENCE_END_WIDTH_TOLERANCE = 0.03;
 
-const UNBREAKABLE_PREFIX_PATTERN = /^.[^\s\u3000-\u9FFF]*/;
-const OPENING_PUNCTUATION_PATTERN = /^[\s"'“”‘’„«»(¿¡*_—–-]+/;
-const CLAUSE_END_PATTERN = /[,;:—–，、；：،؛]$/;
+const CLAUSE_MARK_PATTERN = /[,.;:—–，。、；：،؛।]/;
 
-/** The line ending between two rows of text. */
-interface RowBreak {
-  nextRow: Row;
-  /** The columns that the row before the break occupies. */
-  width: number;
-  /** The columns that the row would occupy with the first word of `nextRow`. */
-  extendedWidth: number;
-  endsClause: boolean;
-  /** Inside a sentence, a break is `capitalized` or a `continuation`, by the start of `nextRow`. */
-  kind: 'sentenceEnd' | 'capitalized' | 'continuation';
+function computeShare(breaks: readonly RowBreak[], predicate: (rowBreak: RowBreak) => boolean) {
+  return breaks.filter(predicate).length / breaks.length;
 }
 
-function classifyBreak(content: string, nextContent: string): RowBreak['kind'] {
-  if (endsWithTerminator(content)) return 'sentenceEnd';
-  const nextText = nextContent.replace(OPENING_PUNCTUATION_PATTERN, '');
-  return startsWithUpperCase(nextText) && !isUpperCase(nextText) ? 'capitalized' : 'continuation';
+function isContinuation(rowBreak: RowBreak | undefined): boolean {
+  return rowBreak?.kind === 'continuation';
 }
 
-function describeBreak({ content }: Row, nextRow: Row): RowBreak {
-  const width = measureWidth(content);
-  const nextWord = UNBREAKABLE_PREFIX_PATTERN.exec(nextRow.content)?.[0] ?? '';
-  return {
-    nextRow,
-    width,
-    extendedWidth: width + 1 + measureWidth(nextWord),
-    endsClause: CLAUSE_END_PATTERN.test(content.slice(-1)),
-    kind: classifyBreak(content, nextRow.content),
-  };
+function endsClause({ row }: RowBreak): boolean {
+  return CLAUSE_MARK_PATTERN.test(row.content.slice(-1));
 }
 
-/** Lists the breaks that could be wraps, for each block of rows between blank rows or headings. */
-function listBreaksByBlock(rows: readonly Row[]): RowBreak[][] {
-  const blocks: RowBreak[][] = [[]];
-  rows.forEach((row, rowIndex) => {
-    const nextRow = rows[rowIndex + 1];
-    if (row.kind === 'blank' || row.kind === 'heading') blocks.push([]);
-    else if (nextRow?.kind === 'plain') blocks.at(-1)?.push(describeBreak(row, nextRow));
-  });
-  return blocks.filter((breaks) => breaks.length > 0);
+function hasInnerPunctuation({ row }: RowBreak): boolean {
+  return CLAUSE_MARK_PATTERN.test(row.content.slice(0, -1));
 }
 
 /** Whether the next word did not fit on the row before `rowBreak`. */
 function isFullRow(rowBreak: RowBreak, wrapWidth: number): boolean {
   const { kind, width, extendedWidth } = rowBreak;
-  if (kind !== 'sentenceEnd') return extendedWidth > wrapWidth * (1 - WIDTH_TOLERANCE);
-  return (
-    extendedWidth > wrapWidth * (1 - SENTENCE_END_WIDTH_TOLERANCE) &&
-    width < wrapWidth * (1 + WIDTH_TOLERANCE)
-  );
+  const tolerance = kind === 'sentenceEnd' ? SENTENCE_END_WIDTH_TOLERANCE : WIDTH_TOLERANCE;
+  return extendedWidth > wrapWidth * (1 - tolerance) && width < wrapWidth * (1 + WIDTH_TOLERANCE);
 }
 
 /** Returns the width at which a program wrapped the rows, or null if the writer broke them. */
 function detectWrapWidth(breaks: readonly RowBreak[]): number | null {
-  const continuations = breaks.filter(({ kind }) => kind === 'continuation');
-  const widths = continuations.map(({ width }) => width).sort((left, right) => left - right);
+  const samples = breaks.filter(isContinuation);
+  const hasEnoughSamples = samples.length >= MIN_SAMPLE_COUNT;
+  const widths = samples.map(({ width }) => width).sort((left, right) => left - right);
   const wrapWidth = widths[Math.floor(widths.length * 0.9)] ?? 0;
-  const isNarrow = wrapWidth <= MAX_METRICAL_WIDTH;
-  if (wrapWidth < MIN_WRAP_WIDTH) return null;
-  if (isNarrow && continuations.length < MIN_NARROW_SAMPLE_COUNT) return null;
+  if (wrapWidth < MIN_WRAP_WIDTH || wrapWidth > MAX_WRAP_WIDTH) return null;
 
-  const fullCount = continuations.filter((rowBreak) =>
-    isNarrow ? rowBreak.extendedWidth >= wrapWidth : isFullRow(rowBreak, wrapWidth),
-  ).length;
-  const clauseEndCount = continuations.filter(({ endsClause }) => endsClause).length;
-  const areRowsFull = fullCount >= continuations.length * (isNarrow ? 0.95 : 0.75);
-  // A writer breaks mostly at punctuation, and a program mostly between plain words.
-  return areRowsFull && clauseEndCount <= continuations.length / 2 ? wrapWidth : null;
+  // A program breaks without regard to punctuation, so most punctuation falls inside the rows.
+  if (computeShare(samples, endsClause) > 0.5) return null;
+  if (hasEnoughSamples && !samples.some(hasInnerPunctuation)) return null;
+
+  const areRowsFull =
+    wrapWidth > MAX_METRICAL_WIDTH
+      ? computeShare(samples, (sample) => isFullRow(sample, wrapWidth)) >= 0.75
+      : hasEnoughSamples &&
+        computeShare(samples, (sample) => sample.extendedWidth >= wrapWidth) >= 0.95;
+  return areRowsFull ? wrapWidth : null;
 }
 
-/** Verse capitalizes a row in mid-sentence even after a short row, and seldom wraps twice. */
-function isVerseBlock(breaks: readonly RowBreak[], wrapWidth: number): boolean {
-  const capitalizedBreaks = breaks.filter(({ kind }) => kind === 'capitalized');
-  const wrapsTwice = breaks.some(
-    ({ kind }, index) => kind === 'continuation' && breaks[index + 1]?.kind === 'continuation',
+/** In wrapped prose most full rows run on in lower case. In verse only an overlong line does. */
+function isMostlyVerse(breaks: readonly RowBreak[], wrapWidth: number): boolean {
+  const fullRowBreaks = breaks.filter(
+    ({ extendedWidth }) => extendedWidth > wrapWidth * (1 - WIDTH_TOLERANCE),
   );
-  return !wrapsTwice && capitalizedBreaks.some((rowBreak) => !isFullRow(rowBreak, wrapWidth));
+  return (
+    fullRowBreaks.length >= MIN_SAMPLE_COUNT && computeShare(fullRowBreaks, isContinuation) < 0.3
+  );
 }
 
-function selectWraps(breaks: readonly RowBreak[], wrapWidth: number): RowBreak[] {
-  const fullRowBreaks = breaks.filter((rowBreak) => isFullRow(rowBreak, wrapWidth));
-  if (!isVerseBlock(breaks, wrapWidth)) return fullRowBreaks;
-  // The overflow of a long verse line starts in lower case or is a single word.
-  return fullRowBreaks.filter(
-    ({ kind, nextRow }) => kind === 'continuation' || !nextRow.content.includes(' '),
+/** A stanza capitalizes a row in mid-sentence even after a short row, and no line wraps twice. */
+function isStanza(breaks: readonly RowBreak[], wrapWidth: number): boolean {
+  return (
+    breaks.some((rowBreak) => rowBreak.kind === 'capitalized' && !isFullRow(rowBreak, wrapWidth)) &&
+    !breaks.some((rowBreak, index) => isContinuation(rowBreak) && isContinuation(breaks[index + 1]))
+  );
+}
+
+/** The overflow of a long verse line starts in lower case or is a single word. */
+function isVerseOverflow({ kind, nextRow }: RowBreak): boolean {
+  return (
+    kind === 'continuation' || (kind === 'capitalized' && /^\p{L}+\P{L}*$/u.test(nextRow.content))
   );
 }
 
 /** Finds the rows that continue the row before them, because a PDF or an email wrapped it. */
 export function findWrappedRows(rows: readonly Row[]): Set<Row> {
   const blocks = listBreaksByBlock(rows);
-  const textWrapWidth = detectWrapWidth(blocks.flat());
+  const allBreaks = blocks.flat();
+  const textWrapWidth = detectWrapWidth(allBreaks);
+  const isPoem = textWrapWidth !== null && isMostlyVerse(allBreaks, textWrapWidth);
+
   const wraps = blocks.flatMap((breaks) => {
-    const blockWrapWidth = breaks.length >= MIN_BLOCK_BREAK_COUNT ? detectWrapWidth(breaks) : null;
+    const blockWrapWidth = breaks.length >= MIN_SAMPLE_COUNT ? detectWrapWidth(breaks) : null;
     const wrapWidth = blockWrapWidth ?? textWrapWidth;
-    return wrapWidth === null ? [] : selectWraps(breaks, wrapWidth);
+    if (wrapWidth === null) return [];
+    const fullRowBreaks = breaks.filter((rowBreak) => isFullRow(rowBreak, wrapWidth));
+    const isVerse = isPoem || isStanza(breaks, wrapWidth);
+    return isVerse ? fullRowBreaks.filter(isVerseOverflow) : fullRowBreaks;
   });
   return new Set(wraps.map(({ nextRow }) => nextRow));
 }

@@ -1,7 +1,9 @@
 import { getLanguageCode } from './getLanguageCode';
+import { convertDigitsToAscii } from './scripts';
 
-/** A character outside ASCII, or the one ASCII letter whose lower case depends on the locale. */
-const SPECIAL_CHARACTER_PATTERN = /[^ -HJ-~]/;
+/** Lower case is all that ASCII, Russian, kana, Han and Hangul need. "I" depends on the locale. */
+const SPECIAL_CHARACTER_PATTERN =
+  /[^ -HJ-~А-я\u3041-\u3096\u30A1-\u30FC\u4E00-\u9FFF\uAC00-\uD7A3]/;
 
 /**
  * Ligatures, presentation forms, full-width and half-width forms, and styled letters. NFKC is not
@@ -58,7 +60,7 @@ export function foldWord(word: string, locale: string): string {
   // Vietnamese accents mark tones and vowels, so they make different words.
   const unaccentedWord =
     languageCode === 'vi' ? decomposedWord : decomposedWord.replace(ACCENTED_LETTER_PATTERN, '$1');
-  return unaccentedWord
+  return convertDigitsToAscii(unaccentedWord)
     .replace(CYRILLIC_ACCENT_PATTERN, '')
     .replace(OPTIONAL_MARK_PATTERN, '')
     .replace(VARIANT_PATTERN, (variant) => REPLACEMENTS.get(variant) ?? variant)

@@ -1,7 +1,7 @@
 import { foldWord } from './foldWord';
 import { FUNCTION_WORDS } from './functionWords';
 import { getLanguageCode } from './getLanguageCode';
-import { hasHanOrKana } from './scripts';
+import { isUnspacedScript } from './scripts';
 
 const MIN_CONTENT_WORD_LENGTH = 4;
 const HIRAGANA_PATTERN = /[\u3041-\u309F]/;
@@ -14,7 +14,7 @@ export function isContentWord(word: string, locale: string): boolean {
   const functionWords = FUNCTION_WORDS.get(getLanguageCode(locale));
   if (functionWords) return !functionWords.has(foldedWord);
   // These words are one character long. Japanese writes particles and endings in hiragana.
-  if (hasHanOrKana(foldedWord)) return !HIRAGANA_PATTERN.test(foldedWord);
+  if (isUnspacedScript(foldedWord)) return !HIRAGANA_PATTERN.test(foldedWord);
   return (
     foldedWord.length >= MIN_CONTENT_WORD_LENGTH ||
     NUMBER_OR_TWO_HANGUL_SYLLABLES_PATTERN.test(foldedWord)

@@ -23,16 +23,20 @@ function matchMarker(content: string, nextContent: string): Marker | null {
   for (const pattern of MARKER_PATTERNS) {
     const length = pattern.exec(content)?.[0].length;
     if (length === undefined) continue;
-    const remainder = content.slice(length).trim();
     if (pattern === SPEAKER_LABEL_PATTERN) {
-      const speech = remainder || nextContent;
+      const speech = content.slice(length).trim() || nextContent;
       if (speech === '' || isUpperCase(speech)) return null;
-    } else if (/^\d+\./.test(content) && isGermanOrdinalContext('', remainder)) {
-      return null;
     }
     return { pattern, length };
   }
   return null;
+}
+
+/** "3. Mai" is a date, unless another row has the number before or after it, as in a list. */
+function startsWithDate(content: string, rowNumbers: ReadonlySet<number>): boolean {
+  const [, day, remainder = ''] = /^(\d{1,2})\.\s*(.*)/.exec(content) ?? [];
+  if (day === undefined || !isGermanOrdinalContext('', remainder)) return false;
+  return !rowNumbers.has(Number(day) - 1) && !rowNumbers.has(Number(day) + 1);
 }
 
 /** Removes a marker that hard wrapping moved to the start of a row, as in "she was\n25. Then". */
@@ -53,8 +57,9 @@ function removeWrappedMarkers(markers: readonly (Marker | null)[], contents: rea
 
 /** Returns the length of the bullet, list number or speaker label that starts each row, or 0. */
 export function measureRowMarkers(contents: readonly string[]): number[] {
+  const rowNumbers = new Set(contents.map((content) => parseInt(content, 10)));
   const candidates = contents.map((content, rowIndex) => {
-    if (content === '') return null;
+    if (content === '' || startsWithDate(content, rowNumbers)) return null;
     const nextContent = contents.slice(rowIndex + 1, rowIndex + 3).find(Boolean) ?? '';
     return matchMarker(content, nextContent);
   });

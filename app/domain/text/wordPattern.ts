@@ -1,4 +1,4 @@
-import { HAN_AND_KANA } from './scripts';
+import { HAN_AND_KANA, THAI_LETTERS } from './scripts';
 
 /**
  * Replaces each character of markup before words are matched, so that `un**believ**able` is one
@@ -8,7 +8,6 @@ export const MARKUP_PLACEHOLDER = '\u2060';
 
 const MARKUP = `${MARKUP_PLACEHOLDER}*`;
 const SPOKEN_SYMBOLS = String.raw`&%‰+=@°℃℉№§×÷±＆％＋＝＠٪\p{Sc}`;
-const THAI_LETTERS = String.raw`\u0E01-\u0E30\u0E32\u0E33\u0E40-\u0E46`;
 const UNIT_DENOMINATORS = 'h|hr|s|sec|min|d|wk|mo|yr|[ck]?m|[dm]?[lL]|k?g|lb|gal|kWh|ч|с';
 
 /** Most words of a Latin-script text. Trying this first avoids the large Unicode classes. */
@@ -39,8 +38,8 @@ const JOINER = [
   String.raw`(?<=\p{Nd})[.,:/⁄٫٬．](?=\p{Nd})`,
   // $.50
   String.raw`(?<=\p{Sc})\.(?=\d)`,
-  // p.m, example.com, 6.ª, Ann.Lee@example.com
-  String.raw`\.(?=[\p{Ll}ªº°]|[\w.]{1,30}@)`,
+  // p.m, example.com, 6.ª, 3.ᵉʳ, Ann.Lee@example.com
+  String.raw`\.(?=[\p{Ll}ªº°ᵉ]|[\w.]{1,30}@)`,
   // z.B, U.S and Ph.D, but not "the end.Then"
   String.raw`(?<!\p{Ll}{2})\.(?=\p{Lu}(?!\p{Ll}{2}))`,
   // $20/month, $2M/year and km/h, but not "and/or"
