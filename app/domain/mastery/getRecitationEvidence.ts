@@ -1,5 +1,6 @@
 import type { RecallEvidence } from './applyRecallEvidence';
 import type { WordOp } from '../records/recitation';
+import { listIndexes } from '../text/ranges';
 import type { IndexRange } from '../text/types';
 
 interface ScoredRun {
@@ -24,12 +25,10 @@ export function getRecitationEvidence(run: ScoredRun): RecallEvidence {
     start: run.wordRange.start,
     end: run.notReachedIndex ?? run.wordRange.end,
   };
-  const recalledIndexes = [];
-  const missedIndexes = [];
-  for (let index = reachedRange.start; index < reachedRange.end; index++) {
-    if (!hiddenIndexes.has(index)) continue;
-    if (failedIndexes.has(index)) missedIndexes.push(index);
-    else recalledIndexes.push(index);
-  }
-  return { practicedRanges: [reachedRange], recalledIndexes, missedIndexes };
+  const testedIndexes = listIndexes(reachedRange).filter((index) => hiddenIndexes.has(index));
+  return {
+    practicedRanges: [reachedRange],
+    recalledIndexes: testedIndexes.filter((index) => !failedIndexes.has(index)),
+    missedIndexes: testedIndexes.filter((index) => failedIndexes.has(index)),
+  };
 }

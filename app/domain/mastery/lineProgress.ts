@@ -2,6 +2,7 @@ import { getKeyedLines } from './getKeyedLines';
 import { getCurrentState, getStartOfDayState } from './lineState';
 import type { LocalDate } from '../records/fields';
 import type { LineMastery, LineState, Mastery } from '../records/mastery';
+import { getRangeLength } from '../text/ranges';
 import type { IndexRange, ParsedText } from '../text/types';
 
 /** A line lapses when more than one word, and more than this share of its words, is unresolved. */
@@ -22,7 +23,7 @@ export interface LineProgress {
 }
 
 function describeState(state: LineState | null, wordRange: IndexRange) {
-  const wordCount = wordRange.end - wordRange.start;
+  const wordCount = getRangeLength(wordRange);
   const missedWords = state?.missedWords ?? [];
   const unresolvedMissCount = missedWords.filter(({ isUnresolved }) => isUnresolved).length;
   const isLapsed =

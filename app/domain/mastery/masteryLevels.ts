@@ -2,6 +2,7 @@ import { type LineProgress, listLineProgress } from './lineProgress';
 import { MASTERED_CLEAN_DAY_COUNT } from './lineState';
 import type { Mastery } from '../records/mastery';
 import { sumBy } from '../sumBy';
+import { getRangeLength } from '../text/ranges';
 import type { ParsedText } from '../text/types';
 
 /** Below 100, so that one mis-heard line does not hold back its section. */
@@ -42,6 +43,6 @@ export function getSectionLevels(mastery: Mastery, parsedText: ParsedText): Sect
   const lines = listLineProgress(mastery, parsedText);
   return parsedText.sections.map(({ lineRange, wordRange }) => ({
     level: getLevel(lines.slice(lineRange.start, lineRange.end)),
-    wordCount: wordRange.end - wordRange.start,
+    wordCount: getRangeLength(wordRange),
   }));
 }

@@ -1,9 +1,9 @@
 import { getEarlierDate } from './localDate';
 import { listTimedRuns, listWholeTextRecitations, type RunHistory } from './wholeTextRuns';
-import { sumBy } from '../sumBy';
 import type { LocalDate } from '../records/fields';
 import type { ReviewSchedule } from '../records/schedule';
 import type { TextRecord } from '../records/text';
+import { sumBy } from '../sumBy';
 
 const RECENT_SCORE_COUNT = 3;
 const WEIGHTS = { scores: 60, timing: 25, reviews: 15 };
