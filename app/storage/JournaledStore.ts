@@ -24,9 +24,11 @@ export class JournaledStore {
 
   constructor(private readonly store: KeyValueStore) {}
 
-  /** Completes the transaction that the previous launch left unfinished, if there is one. */
+  /** Completes the transaction that the previous launch left unfinished, if its journal is readable. */
   async recover(): Promise<void> {
-    const [value] = await this.store.getItems([JOURNAL_KEY]);
+    // Listing the keys rejects when the whole database is unavailable, unlike one unreadable row.
+    if (!(await this.store.getAllKeys()).includes(JOURNAL_KEY)) return;
+    const [value] = await this.store.getItems([JOURNAL_KEY]).catch(() => []);
     this.pendingItems = new Map(value ? decodeRecord(JOURNAL, value) : null);
     await this.tryFlush();
   }

@@ -1,6 +1,6 @@
 import type { JournaledStore, StorageItem } from './JournaledStore';
 import { decodeRecord, type RecordType } from './recordCodec';
-import { toPrimaryKey, toReplacementKey } from './recordKeys';
+import { buildKey, toPrimaryKey, toReplacementKey } from './recordKeys';
 
 /** Stands for the value of a row that the device failed to read. */
 const READ_FAILURE = Symbol('READ_FAILURE');
@@ -25,6 +25,12 @@ export class RecordDatabase {
     return [...new Set((await this.store.getAllKeys()).map(toPrimaryKey))];
   }
 
+  /** Resolves to null when the record is missing or unreadable. */
+  async readRecord<T>(type: RecordType<T>, ...ids: string[]): Promise<T | null> {
+    const [record] = await this.readRecords(type, [buildKey(type, ...ids)]);
+    return record ?? null;
+  }
+
   /** Returns the records that exist and are readable, in no particular order. */
   async readRecords<T>(type: RecordType<T>, keys: readonly string[]): Promise<T[]> {
     const records = await this.decodeKeys(type, keys);
@@ -43,6 +49,7 @@ export class RecordDatabase {
   }
 
   async removeRecords(keys: readonly string[]): Promise<void> {
+    if (keys.length === 0) return;
     const primaryKeys = new Set(keys);
     const storedKeys = await this.store.getAllKeys();
     const removedKeys = storedKeys.filter((key) => primaryKeys.has(toPrimaryKey(key)));

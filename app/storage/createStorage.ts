@@ -1,6 +1,7 @@
 import type { KeyValueStore } from '@/services/KeyValueStore';
 
 import { JournaledStore } from './JournaledStore';
+import { LibraryStorage } from './LibraryStorage';
 import { RecordDatabase } from './RecordDatabase';
 import { encodeRecord, type RecordType } from './recordCodec';
 import { buildKey } from './recordKeys';
@@ -13,10 +14,9 @@ interface SingletonRecord<T> {
 }
 
 function createSingleton<T>(database: RecordDatabase, type: RecordType<T>): SingletonRecord<T> {
-  const key = buildKey(type);
   return {
-    read: async () => (await database.readRecords(type, [key]))[0] ?? null,
-    write: async (record) => database.writeItems([[key, encodeRecord(type, record)]]),
+    read: () => database.readRecord(type),
+    write: async (record) => database.writeItems([[buildKey(type), encodeRecord(type, record)]]),
   };
 }
 
@@ -27,6 +27,7 @@ export function createStorage(keyValueStore: KeyValueStore) {
     /** Must finish before the library or the usage is read. */
     recover: () => journaledStore.recover(),
     getUnreadableCount: () => database.getUnreadableCount(),
+    library: new LibraryStorage(database),
     settings: createSingleton(database, SETTINGS),
     usage: createSingleton(database, USAGE),
     entitlement: createSingleton(database, ENTITLEMENT),

@@ -15,7 +15,8 @@ export function toPrimaryKey(key: string): string {
   return key.endsWith(REPLACEMENT_SUFFIX) ? key.slice(0, -1) : key;
 }
 
-export function parseKey(key: string): { kind?: string; textId?: string; id?: string } {
-  const [kind, textId, id] = toPrimaryKey(key).split(SEPARATOR);
+/** A segment that `key` does not have is the empty string. */
+export function parseKey(key: string): { kind: string; textId: string; id: string } {
+  const [kind = '', textId = '', id = ''] = toPrimaryKey(key).split(SEPARATOR);
   return { kind, textId, id };
 }

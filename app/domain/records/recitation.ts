@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { countSchema, HIDING_MODES, idSchema, indexRangeSchema, timestampSchema } from './fields';
+import {
+  countSchema,
+  durationSchema,
+  HIDING_MODES,
+  idSchema,
+  indexRangeSchema,
+  timestampSchema,
+} from './fields';
 
 /** `none` is the blank view, which shows no passage. */
 const reciteModeSchema = z.enum(['none', ...HIDING_MODES]);
@@ -21,7 +28,7 @@ export const recitationSchema = z.object({
   textId: idSchema,
   revisionId: idSchema,
   startedAt: timestampSchema,
-  durationSec: countSchema,
+  durationSec: durationSchema,
   mode: reciteModeSchema,
   /** Null for a whole-text run. */
   sectionRange: indexRangeSchema.nullable(),

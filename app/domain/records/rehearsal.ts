@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { countSchema, hidingModeSchema, idSchema, timestampSchema } from './fields';
+import { durationSchema, hidingModeSchema, idSchema, timestampSchema } from './fields';
 
 /** A finished Practice round. */
 export const practiceSessionSchema = z.object({
@@ -18,7 +18,7 @@ export const timedRunSchema = z.object({
   id: idSchema,
   textId: idSchema,
   revisionId: idSchema,
-  durationSec: countSchema,
+  durationSec: durationSchema,
   endedAt: timestampSchema,
 });
 export type TimedRun = z.infer<typeof timedRunSchema>;

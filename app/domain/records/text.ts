@@ -5,6 +5,7 @@ import {
   hidingModeSchema,
   idSchema,
   localDateSchema,
+  localeSchema,
   timestampSchema,
 } from './fields';
 
@@ -35,7 +36,7 @@ export const textSchema = z.object({
   revisionId: idSchema,
   /** Derived from `body`, and stored so that lists need not parse every text. */
   wordCount: countSchema,
-  locale: z.string().min(2),
+  locale: localeSchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   talkAt: talkAtSchema.nullable(),

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createDeviceKeyValueStore } from '../createDeviceKeyValueStore';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual<unknown>('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual<object>('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
 beforeEach(async () => {
