@@ -5,7 +5,7 @@ import { addDays, compareIsoValues } from '../scheduling/localDate';
 
 const MIN_DAILY_NEW_WORD_COUNT = 100;
 /** The days before the talk that are kept free of new sections when the pace allows. */
-const CONSOLIDATION_DAY_COUNT = 4;
+const CONSOLIDATION_DAY_COUNT = 5;
 /** Above this share of the text in one day, learning continues into the consolidation days. */
 const MAX_DAILY_NEW_SHARE = 0.4;
 const MIN_DAILY_RECALL_WORD_COUNT = 400;
@@ -56,10 +56,18 @@ export function selectRecallSections(sections: readonly SectionProgress[], date:
   return takeWords(candidates, Math.max(MIN_DAILY_RECALL_WORD_COUNT, maxWordCount));
 }
 
-/** Selects the weak lines with the most unresolved misses. */
+function getMissShare(line: LineProgress): number {
+  return line.unresolvedMissCount / line.wordCount;
+}
+
+/** Selects lines with often-missed words first, then those with the highest share of misses. */
 export function selectWeakLines(sections: readonly SectionProgress[]): LineProgress[] {
   const weakLines = sections
     .flatMap((section) => section.weakLines)
-    .sort((first, second) => second.unresolvedMissCount - first.unresolvedMissCount);
+    .sort(
+      (first, second) =>
+        second.oftenMissedIndexes.length - first.oftenMissedIndexes.length ||
+        getMissShare(second) - getMissShare(first),
+    );
   return takeWords(weakLines, DAILY_WEAK_WORD_COUNT);
 }

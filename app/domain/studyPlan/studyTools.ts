@@ -1,6 +1,6 @@
 import type { StudyStepKind, StudyTool, ToolAvailability } from './types';
+import { estimateSpeakingSeconds } from '../text/estimateSpeakingSeconds';
 
-const SPOKEN_WORDS_PER_MINUTE = 130;
 /** Learning is a reading and the five progressive rounds. */
 const PASS_COUNTS: Record<StudyStepKind, number> = {
   recall: 1,
@@ -13,8 +13,8 @@ const TYPING_DURATION_FACTOR = 2;
 
 export function estimateMinutes(kind: StudyStepKind, tool: StudyTool, wordCount: number): number {
   const durationFactor = tool === 'typedRecall' ? TYPING_DURATION_FACTOR : 1;
-  const minutes = (wordCount / SPOKEN_WORDS_PER_MINUTE) * PASS_COUNTS[kind] * durationFactor;
-  return Math.max(1, Math.round(minutes));
+  const seconds = estimateSpeakingSeconds(wordCount) * PASS_COUNTS[kind] * durationFactor;
+  return Math.max(1, Math.round(seconds / 60));
 }
 
 function selectUnscoredTool({ canTypeRecall }: ToolAvailability): StudyTool {

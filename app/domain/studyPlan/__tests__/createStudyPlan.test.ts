@@ -50,7 +50,7 @@ describe("today's steps", () => {
   });
 
   it('take more sections after missed days', () => {
-    const input = buildInput(buildBody(16), 12);
+    const input = buildInput(buildBody(12), 12);
 
     expect(formatToday(input)).toHaveLength(2);
     expect(formatToday(advanceDays(input, 4))).toHaveLength(4);
@@ -101,6 +101,18 @@ describe("today's steps", () => {
         ],
       },
       { kind: 'wholeRun' },
+    ]);
+  });
+
+  it('limit the weak lines to about 150 words, the weakest first', () => {
+    const input = buildInput(buildBody(4), 2);
+    const firstWordIndexes = input.parsedText.lines.map(({ wordRange }) => wordRange.start);
+    const missedIndexes = [...firstWordIndexes, 199];
+    const mastery = applyPasses(input.parsedText, [{ date: DAY_1, missedIndexes }]);
+
+    expect(listTodaySteps(advanceDays({ ...input, mastery }))[0]?.lineRanges).toEqual([
+      { start: 0, end: 14 },
+      { start: 19, end: 20 },
     ]);
   });
 

@@ -15,7 +15,7 @@ describe.each([
   ['the free plan', { remainingRecitationCount: 10 }],
   ['a device that cannot score', { canScore: false }],
 ])('a learner with 12 days left, on %s', (_description, tools) => {
-  describe.each([[[]], [[1, 2]], [[3, 4]], [[6, 7]], [[10, 11]]])(
+  describe.each([[[]], [[1, 2]], [[3, 4]], [[6, 7]], [[8, 9]], [[10, 11]]])(
     'who skips days %j',
     (skippedDays) => {
       const days = simulateLearner(buildInput(body, 12, tools), 12, skippedDays);
