@@ -58,6 +58,9 @@ export class LibraryStorage {
 
   /** Stores all of `changes`, or rejects and stores none. */
   async writeChanges(textId: string, changes: StoredChanges): Promise<void> {
+    // Launch reads no revision, so an unreadable one under the same key has to be detected here.
+    for (const { id } of changes.revisions ?? [])
+      await this.database.readRecord(types.REVISION, textId, id);
     await this.database.writeItems(encodeChanges(textId, changes));
   }
 

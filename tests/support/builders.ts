@@ -1,3 +1,6 @@
+import { serializeBackup } from '@/domain/backup/serializeBackup';
+import { createEntry } from '@/domain/library/createEntry';
+import type { LibraryEntry, TextArchive } from '@/domain/library/LibraryEntry';
 import type { Recitation, RecitationDetail } from '@/domain/records/recitation';
 import type { TimedRun } from '@/domain/records/rehearsal';
 import type { TextRecord } from '@/domain/records/text';
@@ -63,4 +66,28 @@ export function buildTimedRun(overrides: Partial<TimedRun> = {}): TimedRun {
     endedAt: '2026-03-02T13:00:00.000Z',
     ...overrides,
   };
+}
+
+/** The schedule and the mastery default to those of a new text. */
+export function buildEntry(overrides: Partial<LibraryEntry> = {}): LibraryEntry {
+  return { ...createEntry(overrides.text ?? buildText()), ...overrides };
+}
+
+/** Defaults to one recitation, with a detail for each recitation and the text's own revision. */
+export function buildArchive(overrides: Partial<TextArchive> = {}): TextArchive {
+  const text = overrides.text ?? buildText();
+  const { id: textId, revisionId, body } = text;
+  const recitations = overrides.recitations ?? [buildRecitation({ textId, revisionId })];
+  return {
+    ...buildEntry({ text, recitations }),
+    revisions: [{ id: revisionId, textId, body }],
+    recitationDetails: recitations.map(({ id }) => buildRecitationDetail({ id, textId })),
+    practiceSessions: [],
+    ...overrides,
+  };
+}
+
+/** Returns the content of a backup file. Importing it seeds a library without using the counter. */
+export function buildBackup(archives: readonly TextArchive[] = [buildArchive()]): string {
+  return serializeBackup(archives, { includeHeardWords: true, now: new Date() }).content;
 }

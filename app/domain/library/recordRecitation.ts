@@ -6,6 +6,7 @@ import { applyRecitationGrade } from '../scheduling/applyGrade';
 import { toLocalDate } from '../scheduling/localDate';
 import { getEndedAt } from '../scheduling/wholeTextRuns';
 import type { RecitationScore } from '../scoring/scoreRecitation';
+import { getRangeLength } from '../text/ranges';
 import type { ParsedText } from '../text/types';
 
 /** A run of the current revision. `sectionRange` is null for a whole-text run. */
@@ -44,7 +45,7 @@ export function recordRecitation(
 ): { recitation: Recitation; changes: RecordChanges } {
   const { id: textId, revisionId, body, talkAt } = entry.text;
   const { wordRange, score, hiddenIndexes } = input;
-  const isWholeText = wordRange.end - wordRange.start === parsedText.words.length;
+  const isWholeText = getRangeLength(wordRange) === parsedText.words.length;
   const recitation: Recitation = {
     id: input.id,
     textId,

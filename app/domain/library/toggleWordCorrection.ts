@@ -8,6 +8,7 @@ import { applyRecitationGrade } from '../scheduling/applyGrade';
 import { toLocalDate } from '../scheduling/localDate';
 import { getEndedAt } from '../scheduling/wholeTextRuns';
 import { computeScorePct } from '../scoring/computeScorePct';
+import { getRangeLength } from '../text/ranges';
 import type { ParsedText } from '../text/types';
 
 interface Correction {
@@ -32,7 +33,7 @@ function getSpelling(
 }
 
 function rescoreRecitation(recitation: Recitation, detail: RecitationDetail): Recitation {
-  const wordCount = recitation.wordRange.end - recitation.wordRange.start;
+  const wordCount = getRangeLength(recitation.wordRange);
   const missCount = detail.ops.filter(({ type }) => type === 'drop' || type === 'sub').length;
   const correctedCount = detail.correctedIndexes.length;
   return {
