@@ -1,0 +1,83 @@
+import type { Language } from './createLanguage';
+import type { Lattice } from './createLatticeBuilder';
+import type { Term } from './createTerm';
+import { getNumberWord, listReadings, type NumberWord } from './numberWords';
+import type { IndexRange } from '../text/types';
+
+/** A word that can stand between two parts of one number. */
+type Link = 'decimalPoint' | 'conjunction' | 'unit';
+
+/** The length of "dollars and" and of "and a". */
+const MAX_LINK_COUNT = 2;
+
+interface NumberPart extends NumberWord {
+  /** The term's digits, or null when it is spelled out. */
+  digits: string | null;
+}
+
+function getNumberPart({ key, hasDigit }: Term, language: Language): NumberPart | null {
+  if (hasDigit) return { value: NaN, isOrdinal: false, digits: key };
+  const numberWord = getNumberWord(key, language);
+  return numberWord ? { ...numberWord, digits: null } : null;
+}
+
+function listLinks(language: Language): ReadonlyMap<string, Link> {
+  const { decimalPoint, conjunction, article, currencies, units } = language.table;
+  const toEntries = (link: Link, templates: (string | undefined)[]) =>
+    templates.flatMap((template) =>
+      listReadings(template, language).map((key) => [key, link] as const),
+    );
+  return new Map([
+    ...toEntries('unit', [...(currencies?.values() ?? []), units?.get('h')]),
+    ...toEntries('conjunction', [conjunction, article]),
+    ...toEntries('decimalPoint', [decimalPoint]),
+  ]);
+}
+
+/** Whether `right` continues the number that `left` belongs to, given the `links` between them. */
+function isContinuation(left: NumberPart, links: readonly Link[], right: NumberPart): boolean {
+  if (links.includes('decimalPoint') || links.includes('unit')) return true;
+  // A group of digits or a fraction: 1 000, 2 1/3.
+  if (right.digits !== null) return links.length === 0 && /^(0\d\d|\d+\/\d+)$/.test(right.digits);
+  // A smaller part: twenty five, one hundred and five, décimo primero.
+  const isRound = left.value >= 10 && left.value % 10 === 0;
+  const isSmallerPart = isRound && String(right.value).length < String(left.value).length;
+  if (left.isOrdinal) return isSmallerPart && right.isOrdinal;
+  // A denominator: two thirds, two and a half.
+  if (isSmallerPart || right.isOrdinal) return true;
+  if (links.length > 0) return false;
+  // A scale or the second half of a year or time, but not counting: two hundred, eight forty.
+  return (
+    right.value >= 100 ||
+    (left.digits === null && right.value >= 10 && right.value !== left.value + 1)
+  );
+}
+
+/** Returns the ranges of words that each say one number: "minus two point five", "$2 million". */
+export function findNumberPhrases({ terms, language }: Lattice): IndexRange[] {
+  const linksByKey = listLinks(language);
+  const minusKeys = listReadings(language.table.minus, language);
+  const phrases: IndexRange[] = [];
+  let previousPart: NumberPart | null = null;
+  let links: Link[] = [];
+
+  for (const [index, term] of terms.entries()) {
+    const part = getNumberPart(term, language);
+    if (part) {
+      const phrase = phrases.at(-1);
+      if (phrase && previousPart && isContinuation(previousPart, links, part)) {
+        phrase.end = index + 1;
+      } else {
+        const isNegative = minusKeys.includes(terms[index - 1]?.key ?? '');
+        phrases.push({ start: isNegative ? index - 1 : index, end: index + 1 });
+      }
+      previousPart = part;
+      links = [];
+    } else if (previousPart) {
+      const link = linksByKey.get(term.key);
+      if (link && links.length < MAX_LINK_COUNT) links.push(link);
+      else previousPart = null;
+    }
+  }
+  return phrases;
+}

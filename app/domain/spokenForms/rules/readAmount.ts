@@ -1,0 +1,67 @@
+import type { Language } from '../createLanguage';
+import { choice, optional, sequence, type Pattern } from '../pattern';
+import { parseDecimal, shiftDecimal, type Decimal } from './decimal';
+import { readCardinal, readDigits, readInteger, readOrdinal, readPadded } from './readInteger';
+
+const FRACTION = /^(?:(\d{1,9})[ -])?(\d{1,9}) ?\/ ?(\d{1,9})$/;
+const LARGE_SCALE_EXPONENTS = [6, 9, 12];
+
+/** Reads `2/3` or `1 2/3`. */
+function readFraction(text: string, language: Language): Pattern | null {
+  const [, whole, top, bottom] = FRACTION.exec(text) ?? [];
+  if (top === undefined) return null;
+  const { read, table } = language;
+  const isOne = top === '1';
+  const numerator = choice(readCardinal(Number(top), language), isOne ? read(table.article) : null);
+  const fraction = choice(
+    read(table.fraction, {
+      numerator,
+      ordinal: readOrdinal(Number(bottom), language),
+      cardinal: readCardinal(Number(bottom), language),
+    }),
+    sequence(isOne ? optional(numerator) : numerator, read(table.denominators?.[Number(bottom)])),
+  );
+  if (whole === undefined) return fraction;
+  const conjunction = optional(read(table.conjunction));
+  return sequence(readCardinal(Number(whole), language), conjunction, fraction);
+}
+
+export function readDecimal(decimal: Decimal, language: Language): Pattern | null {
+  const { whole, decimals } = decimal;
+  const integer = readInteger(whole || '0', language);
+  if (decimals === '') return integer;
+
+  const significant = shiftDecimal(decimal, 0);
+  const readDecimals = (digits: string) =>
+    sequence(
+      significant.whole === '' ? optional(integer) : integer,
+      language.read(language.table.decimalPoint),
+      choice(readDigits(digits, language), digits.length > 1 ? readPadded(digits, language) : null),
+    );
+  return choice(
+    readDecimals(decimals),
+    significant.decimals === decimals ? null : readDecimal(significant, language),
+    decimals === '5' ? readFraction(`${significant.whole} 1/2`.trim(), language) : null,
+  );
+}
+
+/** Reads 2500000 as "two point five million". */
+function readWithScaleWord(decimal: Decimal, language: Language): Pattern | null {
+  const exponents = LARGE_SCALE_EXPONENTS.filter((exponent) => decimal.whole.length >= exponent);
+  return choice(
+    ...exponents.map((exponent) => {
+      const mantissa = shiftDecimal(decimal, -exponent);
+      if (mantissa.decimals.length > 3) return null;
+      const { read, table } = language;
+      const link = optional(read(table.unitLink));
+      return sequence(readDecimal(mantissa, language), link, read(table.scales?.[exponent]));
+    }),
+  );
+}
+
+/** Reads an unsigned integer, decimal or fraction. */
+export function readAmount(text: string, language: Language): Pattern | null {
+  const decimal = parseDecimal(text, language.table.hasDecimalComma);
+  if (decimal === null) return readFraction(text, language);
+  return choice(readDecimal(decimal, language), readWithScaleWord(decimal, language));
+}

@@ -1,0 +1,87 @@
+import type { Language } from '../createLanguage';
+import { choice, literal, sequence, SILENT, type Pattern } from '../pattern';
+import { CURRENCY_BY_SIGN } from './currencySigns';
+import { readDate } from './readDate';
+import { readDecade, readWrittenOrdinal } from './readNumeral';
+import { readQuantity } from './readQuantity';
+import { readTime } from './readTime';
+import { readUnit } from './readUnit';
+
+const NUMERIC_RULES = [readQuantity, readWrittenOrdinal, readDecade, readTime, readDate];
+
+/** A hyphen, slash or colon between two characters. A leading hyphen is a minus sign. */
+const SEPARATOR = /(?<=[\p{L}\p{N}%.])([-/:])(?=.)/u;
+/** A number with at most one period, a run of letters, or any other character. */
+const SEGMENT = /(?:^[.,])?\d+(?:,\d+)*(?:\.\d+)?|[\p{L}\p{M}']+|./gu;
+const PLAIN_WORD = /^[\p{L}\p{M}']*$/u;
+
+/** Reads one or more words that together write a quantity, an ordinal, a time or a date. */
+export function readNumericExpression(text: string, language: Language): Pattern | null {
+  return choice(...NUMERIC_RULES.map((rule) => rule(text, language)));
+}
+
+/** Reads an abbreviation, a symbol, a currency sign or a unit symbol in full. */
+function readLongForms(key: string, language: Language): Pattern | null {
+  const { read, table } = language;
+  return choice(
+    read(table.abbreviations?.get(key)),
+    read(table.currencies?.get(CURRENCY_BY_SIGN.get(key) ?? '')),
+    readUnit(key, language),
+  );
+}
+
+/** Reads a word or symbol without digits as itself, its other spellings and its long forms. */
+function readSpellings(text: string, language: Language): Pattern | null {
+  const key = language.fold(text);
+  const spellings = new Set([key, ...(language.table.respell?.(key) ?? [key.replaceAll("'", '')])]);
+  return choice(...Array.from(spellings, literal), readLongForms(key || text, language));
+}
+
+/** Whether omitting `separator` would read as another number: `1/10` and `2-3` are not 110 and 23. */
+function isSeparatorRequired(left: string, separator: string, right: string): boolean {
+  if (!/\d$/.test(left) || !/^\d/.test(right)) return false;
+  if (separator === '/') return Number(left) < Number(right) || left.length === 1;
+  return !/\d\d$/.test(left) && !/^\d\d/.test(right);
+}
+
+/** Reads `7.2-millimeter`, `24/7` or `$20/mo` part by part. Odd indexes are the separators. */
+function readSeparatedParts(parts: readonly string[], language: Language): Pattern | null {
+  const { read, table } = language;
+  return sequence(
+    ...parts.map((part, index) => {
+      if (index % 2 === 0) return readWord(part, language);
+      const [left = '', right = ''] = [parts[index - 1], parts[index + 1]];
+      return choice(
+        isSeparatorRequired(left, part, right) ? null : SILENT,
+        read(table.abbreviations?.get(part)),
+        part === '/' ? read(table.per) : null,
+        part === '-' && /\d/.test(left) && /\d/.test(right) ? read(table.rangeLink) : null,
+      );
+    }),
+  );
+}
+
+/** Reads `B2B`, `R&D`, `401(k)` or `example.com` by its runs of letters, digits and symbols. */
+function readSegments(text: string, language: Language): Pattern | null {
+  const segments = text.match(SEGMENT) ?? [];
+  if (segments.length <= 1 || text.includes('-')) return null;
+  const period = language.read(language.table.abbreviations?.get('.'));
+  return sequence(
+    ...segments.map((segment, index) => {
+      if (segment === '.' && /^\d/.test(segments[index + 1] ?? '')) return period;
+      return '()_'.includes(segment) ? SILENT : readWord(segment, language);
+    }),
+  );
+}
+
+/** Reads one normalized word (see `normalizeNotation`) regardless of its neighbours. */
+export function readWord(text: string, language: Language): Pattern | null {
+  if (PLAIN_WORD.test(text)) return readSpellings(text, language);
+  const parts = text.split(SEPARATOR);
+  return choice(
+    /\d/.test(text)
+      ? choice(readNumericExpression(text, language), readLongForms(text, language))
+      : readSpellings(text, language),
+    parts.length > 1 ? readSeparatedParts(parts, language) : readSegments(text, language),
+  );
+}
