@@ -1,10 +1,10 @@
 /**
- * Control characters, soft hyphens, zero-width spaces, direction marks, object placeholders and the
- * CR of a CRLF. U+200C and U+200D stay, because they shape Persian, Indic scripts and emoji.
+ * Matches one character: a control character, zero-width space, direction mark, object placeholder,
+ * the CR of a CRLF, a soft hyphen, or the line break after a soft hyphen. U+200C and U+200D stay,
+ * because they shape Persian, Indic scripts and emoji.
  */
 const INVISIBLE_PATTERN =
-  // eslint-disable-next-line no-control-regex -- Text copied from a PDF holds control characters.
-  /[\0-\x08\x0E-\x1F\x7F-\x84\x86-\x9F\xAD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF\uFFFC]|\r(?=\r?\n)/g;
+  /[\0-\x08\x0E-\x1F\x7F-\x84\x86-\x9F\xAD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF\uFFFC]|\r(?=\r?\n)|\n(?<=\xAD\r?\n)(?=\p{Ll})/gu;
 
 const LINE_ENDING_PATTERN = /[\r\v\f\x85\u2028\u2029]/g;
 

@@ -69,8 +69,11 @@ function isMostlyVerse(breaks: readonly RowBreak[], wrapWidth: number): boolean 
 
 /** A stanza capitalizes a row in mid-sentence even after a short row, and no line wraps twice. */
 function isStanza(breaks: readonly RowBreak[], wrapWidth: number): boolean {
+  // The first row is no evidence, because a salutation before prose looks the same.
   return (
-    breaks.some((rowBreak) => rowBreak.kind === 'capitalized' && !isFullRow(rowBreak, wrapWidth)) &&
+    breaks
+      .slice(1)
+      .some((rowBreak) => rowBreak.kind === 'capitalized' && !isFullRow(rowBreak, wrapWidth)) &&
     !breaks.some((rowBreak, index) => isContinuation(rowBreak) && isContinuation(breaks[index + 1]))
   );
 }

@@ -15,7 +15,8 @@ const SUPERSCRIPT_PATTERN = /[⁰¹²³⁴-⁹]+/g;
 /** Matches the end of `10⁶`, `km²` or `x³`. */
 const EXPONENT_PATTERN = /\d.$|(?:^|[^A-Za-z])[A-Za-z]{1,2}[²³]$/;
 
-const ESCAPE_OR_EMPHASIS_PATTERN = /\\[!-/:-@[-`{-~]|\*+|_+|~~+|`+|\n[^\S\n]*\n/g;
+/** `***` matches as `**` and `*`, which can pair separately: `**bold *both***`. */
+const ESCAPE_OR_EMPHASIS_PATTERN = /\\[!-/:-@[-`{-~]|\*{4,}|\*\*?|_+|~~+|`+|\n[^\S\n]*\n/g;
 const MAX_EMPHASIS_LENGTH = 3;
 
 function findLinkSpans(text: string): UnspokenSpan[] {

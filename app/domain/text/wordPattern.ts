@@ -7,7 +7,7 @@ import { HAN_AND_KANA, THAI_LETTERS } from './scripts';
 export const MARKUP_PLACEHOLDER = '\u2060';
 
 const MARKUP = `${MARKUP_PLACEHOLDER}*`;
-const SPOKEN_SYMBOLS = String.raw`&%‰+=@°℃℉№§×÷±＆％＋＝＠٪\p{Sc}`;
+const SPOKEN_SYMBOLS = String.raw`&%‰+=@°℃℉№§×÷±＆％＋＝＠٪㎀-㏟\p{Sc}`;
 const UNIT_DENOMINATORS = 'h|hr|s|sec|min|d|wk|mo|yr|[ck]?m|[dm]?[lL]|k?g|lb|gal|kWh|ч|с';
 
 /** Most words of a Latin-script text. Trying this first avoids the large Unicode classes. */
@@ -51,7 +51,7 @@ const JOINER = [
 ].join('|');
 
 /** `==`, `$$$` and `=>` are decoration, so no word starts inside them. */
-const NOT_DECORATION = String.raw`(?![=+$%&@]{2}|=>)(?!(?<=[=+$%&@<])[=+$%&@])`;
+const NOT_DECORATION = String.raw`(?!=[=>]|\+\+|\$\$|(?<=[=<])=|(?<=\+)\+|(?<=\$)\$)`;
 
 const SPACED_WORD = `${NOT_DECORATION}(?:${NUMBER_PREFIX})?${CHARACTER_RUN}(?:${MARKUP}(?:(?:${JOINER})${MARKUP})?${CHARACTER_RUN})*`;
 
