@@ -1,0 +1,49 @@
+import Slider from '@react-native-community/slider';
+import { StyleSheet, View } from 'react-native';
+
+import { Row } from './Stack';
+import { Text } from './Text';
+import { useColors } from '../theme/ThemeContext';
+import { size } from '../tokens/scale';
+
+interface LabeledSliderProps {
+  label: string;
+  valueLabel: string;
+  /** Use integers: a fractional accessibility value crashes Android. */
+  value: number;
+  minimumValue: number;
+  maximumValue: number;
+  step: number;
+  onValueChange: (value: number) => void;
+  onSlidingComplete?: (value: number) => void;
+}
+
+export function LabeledSlider({ label, valueLabel, ...props }: LabeledSliderProps) {
+  const colors = useColors();
+  return (
+    <View>
+      <Row justify="space-between" gap="sm">
+        <Text variant="label" color="secondary">
+          {label}
+        </Text>
+        <Text variant="label" isTabular>
+          {valueLabel}
+        </Text>
+      </Row>
+      <Slider
+        {...props}
+        accessible
+        role="slider"
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueLabel }}
+        tapToSeek
+        minimumTrackTintColor={colors.fill.primary}
+        maximumTrackTintColor={colors.track}
+        thumbTintColor={colors.fill.primary}
+        style={styles.slider}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ slider: { height: size.touchTarget } });
