@@ -1,0 +1,115 @@
+import { memo, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, spacing, Text, useColors } from '@/design-system';
+
+import { PassageWord } from './PassageWord';
+import type { WordDisplay } from './WordDisplay';
+import type { Cluster, ClusterRun } from './createClusters';
+import type { PassageTextStyle } from './usePassageTextStyle';
+
+/** A mark on each side makes brackets and quotes face the right way in a text of their own. */
+const DIRECTION_MARKS = { ltr: '', rtl: '\u200F' };
+const ANNOTATION_SIZE_FACTOR = 0.8;
+
+interface PassageClusterProps extends WordDisplay {
+  ref: Ref<View> | undefined;
+  cluster: Cluster;
+  direction: ClusterRun['direction'];
+  spaceWidth: number;
+  isOutlined: boolean;
+  textStyle: PassageTextStyle;
+  onPressWord: (wordIndex: number) => void;
+}
+
+export const PassageCluster = memo(function PassageCluster({
+  ref,
+  cluster,
+  direction,
+  spaceWidth,
+  isOutlined,
+  textStyle,
+  onPressWord,
+  appearance,
+  heard,
+  extrasBefore,
+  extrasAfter,
+  actionLabel,
+}: PassageClusterProps) {
+  const colors = useColors();
+  const { prefix, token, suffix, hasTrailingSpace } = cluster;
+  const trailingSpace =
+    direction === 'rtl' ? { paddingLeft: spaceWidth } : { paddingRight: spaceWidth };
+
+  const renderPunctuation = (punctuation: string) =>
+    punctuation !== '' && (
+      <Text
+        variant="passage"
+        color={appearance === 'dimmed' ? 'secondary' : 'primary'}
+        style={textStyle}
+      >
+        {DIRECTION_MARKS[direction] + punctuation + DIRECTION_MARKS[direction]}
+      </Text>
+    );
+
+  return (
+    <>
+      {extrasBefore !== undefined && <ExtraWords words={extrasBefore} />}
+      <View
+        ref={ref}
+        style={[
+          styles.cluster,
+          hasTrailingSpace && trailingSpace,
+          appearance === 'highlighted' && { backgroundColor: colors.accentTint },
+        ]}
+      >
+        {renderPunctuation(prefix)}
+        {token?.kind === 'annotation' && (
+          <Text
+            variant="passage"
+            color="secondary"
+            style={[textStyle, { fontSize: textStyle.fontSize * ANNOTATION_SIZE_FACTOR }]}
+          >
+            {token.text}
+          </Text>
+        )}
+        {token && token.wordIndex !== null && (
+          <PassageWord
+            text={token.text}
+            wordIndex={token.wordIndex}
+            appearance={appearance}
+            heard={heard}
+            isOutlined={isOutlined}
+            textStyle={textStyle}
+            onPress={actionLabel === undefined ? undefined : onPressWord}
+          />
+        )}
+        {renderPunctuation(suffix)}
+      </View>
+      {extrasAfter !== undefined && <ExtraWords words={extrasAfter} />}
+    </>
+  );
+});
+
+function ExtraWords({ words }: { words: string }) {
+  const colors = useColors();
+  return (
+    <View style={[styles.extraWords, { backgroundColor: colors.control }]}>
+      <Text variant="label" color="secondary">
+        + {words}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cluster: { flexDirection: 'row', maxWidth: '100%' },
+  extraWords: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    marginRight: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.word,
+  },
+});

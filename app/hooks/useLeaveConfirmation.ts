@@ -1,0 +1,23 @@
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useRootNavigation } from '@/routes';
+
+/**
+ * Intercepts every way of removing the screen (its button, Android back, iOS swipe) while
+ * `hasUnsavedWork` is true. Spread the result into a `ConfirmDialog`.
+ */
+export function useLeaveConfirmation(hasUnsavedWork: boolean) {
+  const navigation = useRootNavigation();
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasUnsavedWork, ({ data }) => setPendingAction(data.action));
+
+  return {
+    isOpen: pendingAction !== null,
+    onCancel: () => setPendingAction(null),
+    onConfirm: () => {
+      setPendingAction(null);
+      if (pendingAction) navigation.dispatch(pendingAction);
+    },
+  };
+}
