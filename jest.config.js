@@ -39,6 +39,7 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'node',
+      testEnvironment: '<rootDir>/tests/support/timeZoneEnvironment.js',
       testMatch: NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
     },
     createPlatformProject('ios'),

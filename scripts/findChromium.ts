@@ -5,8 +5,9 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns `CHROMIUM_PATH` if it is set, and otherwise the first Chromium on `PATH`. */
 export function findChromium(): string {
-  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
-  const executablePath = (process.env.PATH ?? '')
+  const environment: NodeJS.Dict<string> = process.env;
+  if (environment.CHROMIUM_PATH) return environment.CHROMIUM_PATH;
+  const executablePath = (environment.PATH ?? '')
     .split(path.delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .find((candidatePath) => existsSync(candidatePath));

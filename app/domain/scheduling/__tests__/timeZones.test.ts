@@ -1,4 +1,3 @@
-/** @jest-environment ./tests/support/timeZoneEnvironment.js */
 import { applyScores, buildScheduledText, buildTalkAt } from './builders';
 import { computeReminders } from '../computeReminders';
 import { getCountdown } from '../countdown';

@@ -1,0 +1,19 @@
+import { AppState, type AppStateStatus } from 'react-native';
+
+import type { AppLifecycle, LifecycleState } from '../AppLifecycle';
+
+function toLifecycleState(status: AppStateStatus): LifecycleState {
+  return status === 'background' || status === 'inactive' ? status : 'active';
+}
+
+export function createDeviceAppLifecycle(): AppLifecycle {
+  return {
+    getState: () => toLifecycleState(AppState.currentState),
+    subscribe: (listener) => {
+      const subscription = AppState.addEventListener('change', (status) =>
+        listener(toLifecycleState(status)),
+      );
+      return () => subscription.remove();
+    },
+  };
+}

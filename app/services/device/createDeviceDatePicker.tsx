@@ -1,0 +1,31 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { Platform } from 'react-native';
+
+import type { DatePicker, DatePickerOptions, InlineDatePickerProps } from '../DatePicker';
+
+function InlineDatePicker({ schemeName, onChange, ...props }: InlineDatePickerProps) {
+  return (
+    <DateTimePicker
+      {...props}
+      display={props.mode === 'date' ? 'inline' : 'spinner'}
+      themeVariant={schemeName}
+      onValueChange={(_event, value) => onChange(value)}
+    />
+  );
+}
+
+function openDialog(options: DatePickerOptions): Promise<Date | null> {
+  return new Promise((resolve) => {
+    DateTimePickerAndroid.open({
+      ...options,
+      onValueChange: (_event, value) => resolve(value),
+      onDismiss: () => resolve(null),
+    });
+  });
+}
+
+export function createDeviceDatePicker(): DatePicker {
+  return Platform.OS === 'android'
+    ? { kind: 'dialog', open: openDialog }
+    : { kind: 'inline', Control: InlineDatePicker };
+}

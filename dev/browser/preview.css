@@ -1,0 +1,13 @@
+/* Removes the browser's own styling where a phone has none. */
+* {
+  scrollbar-width: none;
+}
+
+input:focus,
+textarea:focus {
+  outline: none;
+}
+
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: white !important;
+}
