@@ -14,7 +14,10 @@ export type RecognizerErrorCause =
  */
 export type RecognizerEvent =
   | { type: 'start' }
-  /** `transcript` is the open segment so far. A final one closes it. Segments never overlap. */
+  /**
+   * `transcript` is the open segment so far. A final one closes it, which can be as late as the next
+   * segment's first word. Segments never overlap, and one can span the whole run.
+   */
   | { type: 'result'; transcript: string; isFinal: boolean }
   /** `level` is between 0 and 1, for decoration only. */
   | { type: 'volume'; level: number }

@@ -29,7 +29,10 @@ function parseTag(tag: string): ParsedTag {
     /^([a-z]+)(?:-([a-z]{4})\b)?(?:-([a-z]{2}|\d{3})\b)?/.exec(normalizedTag) ?? [];
   // On Apple systems, zh-HK is Cantonese.
   const language = code === 'zh' && region === 'hk' ? 'yue' : (LANGUAGE_ALIASES.get(code) ?? code);
-  const script = writtenScript || inferScript(language, region);
+  // Apple's hi-IN-translit writes Hindi in Latin letters.
+  const script = normalizedTag.endsWith('-translit')
+    ? 'latn'
+    : writtenScript || inferScript(language, region);
   return { tag, normalizedTag, language, script, region };
 }
 
