@@ -70,6 +70,8 @@ const config: ExpoConfig = {
     [resolvePath('plugins/withAsyncStorageSize.js'), { sizeMb: 256 }],
     // An app without a scene manifest crashes at launch when it is built with Xcode 27.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // The interface is English. A passage's direction follows its text, not the system language.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-notifications',
       { icon: resolvePath('assets/notification-icon.png'), color: ACCENT_COLOR },
