@@ -11,3 +11,8 @@ textarea:focus {
 div:has(> input[role='switch']) > div:nth-child(2) {
   background-color: white !important;
 }
+
+/* Expo's bundling indicator would cover the app's bottom left control. */
+.__expo_fast_refresh {
+  display: none !important;
+}

@@ -81,11 +81,11 @@ export function PassageView({
         ref={listRef}
         data={blocks}
         renderItem={renderBlock}
-        keyExtractor={(block) => String(block.tokenRange.start)}
+        // FlashList keeps the scroll position through a change of item heights only with keys.
+        keyExtractor={(_block, index) => String(index)}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         keyboardShouldPersistTaps="always"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
       <BottomFade />

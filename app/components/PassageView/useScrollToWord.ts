@@ -8,6 +8,8 @@ import type { Block } from './createBlocks';
 // Shares of the viewport's height, from its top.
 const SCROLL_TRIGGER_POSITION = 0.7;
 const SCROLL_TARGET_POSITION = 0.25;
+/** A jump to an unrendered block uses estimated heights, so it can miss and need repeating. */
+const MAX_JUMP_COUNT = 3;
 
 /** Attached to the word to keep in view and to its block, while they are rendered. */
 export interface ScrollTargetRefs {
@@ -31,7 +33,13 @@ export function useScrollToWord(blocks: readonly Block[], wordIndex: number | nu
     let isCurrent = true;
 
     const scrollToWord = async () => {
-      if (!clusterRef.current) await listRef.current?.scrollToIndex({ index: blockIndex });
+      for (
+        let jumpCount = 0;
+        jumpCount < MAX_JUMP_COUNT && isCurrent && !clusterRef.current;
+        jumpCount += 1
+      ) {
+        await listRef.current?.scrollToIndex({ index: blockIndex });
+      }
       const list = listRef.current;
       if (!isCurrent || !list || !blockRef.current) return;
       clusterRef.current?.measureLayout(blockRef.current, (_x, y, _width, height) => {

@@ -7,7 +7,7 @@ function InlineDatePicker({ schemeName, onChange, ...props }: InlineDatePickerPr
   return (
     <DateTimePicker
       {...props}
-      display={props.mode === 'date' ? 'inline' : 'spinner'}
+      display={props.mode === 'date' ? 'inline' : 'compact'}
       themeVariant={schemeName}
       onValueChange={(_event, value) => onChange(value)}
     />
