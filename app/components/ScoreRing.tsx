@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+
+import { ProgressRing, Text } from '@/design-system';
+
+const MIN_SUCCESS_PCT = 90;
+
+const RING_SIZES = {
+  small: { diameter: 56, strokeWidth: 6, textVariant: 'label' },
+  large: { diameter: 100, strokeWidth: 10, textVariant: 'cardTitle' },
+} as const;
+
+interface ScoreRingProps {
+  /** Null shows "—". */
+  valuePct: number | null;
+  /** What the percentage measures, for a screen reader: "Readiness", "Score". */
+  label: string;
+  /** `small` fits a list card, and `large` a summary card. */
+  size: keyof typeof RING_SIZES;
+  /** Shown under the percentage. */
+  caption?: string;
+  /** Drawn instead of `valuePct` during a count-up. The colour and the label keep `valuePct`. */
+  displayedPct?: number | null;
+}
+
+export function ScoreRing({
+  valuePct,
+  label,
+  size,
+  caption,
+  displayedPct = valuePct,
+}: ScoreRingProps) {
+  const { textVariant, ...dimensions } = RING_SIZES[size];
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={valuePct === null ? `${label} not measured yet` : `${label} ${valuePct}%`}
+    >
+      <ProgressRing
+        {...dimensions}
+        progress={(displayedPct ?? 0) / 100}
+        fill={valuePct !== null && valuePct >= MIN_SUCCESS_PCT ? 'success' : 'primary'}
+      >
+        {/* The ring has a fixed diameter, so its text cannot follow the system size. */}
+        <Text variant={textVariant} allowFontScaling={false} isTabular>
+          {displayedPct === null ? '—' : `${displayedPct}%`}
+        </Text>
+        {caption !== undefined && (
+          <Text variant="caption" color="secondary" allowFontScaling={false}>
+            {caption}
+          </Text>
+        )}
+      </ProgressRing>
+    </View>
+  );
+}
