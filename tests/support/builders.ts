@@ -1,6 +1,6 @@
 import { serializeBackup } from '@/domain/backup/serializeBackup';
-import { createEntry } from '@/domain/library/createEntry';
 import type { LibraryEntry, TextArchive } from '@/domain/library/LibraryEntry';
+import { createEntry } from '@/domain/library/createEntry';
 import type { Recitation, RecitationDetail } from '@/domain/records/recitation';
 import type { TimedRun } from '@/domain/records/rehearsal';
 import type { TextRecord } from '@/domain/records/text';

@@ -26,14 +26,16 @@ interface RecitationContext {
   counted: boolean;
 }
 
-function createDetail({ id, textId, score, hintedIndexes }: RecitationInput): RecitationDetail {
+function createDetail(input: RecitationInput): RecitationDetail {
+  const { id, textId, score, hintedIndexes } = input;
+  const { start, end } = input.wordRange;
   return {
     id,
     textId,
     ops: score.ops.filter(({ type }) => type !== 'match'),
     heardWords: score.heardWords,
     notReachedIndex: score.notReachedIndex,
-    hintedIndexes: [...hintedIndexes],
+    hintedIndexes: [...hintedIndexes].filter((index) => start <= index && index < end),
     correctedIndexes: [],
   };
 }

@@ -8,8 +8,14 @@ const SUPPORTED_YEAR_PATTERN = /^[1-8]/;
 /** Bounded so that a start time plus a duration is a valid date. */
 const MAX_DURATION_SEC = 365 * 24 * 60 * 60;
 
-/** An instant in UTC, as `Date.toISOString` writes it. */
-export const timestampSchema = z.iso.datetime().regex(SUPPORTED_YEAR_PATTERN);
+/**
+ * An instant in UTC, as `Date.toISOString` writes it, so that values compare as strings. Another
+ * offset or precision, as some programs write when they re-save a backup, is converted.
+ */
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .transform((value) => new Date(value).toISOString())
+  .pipe(z.string().regex(SUPPORTED_YEAR_PATTERN));
 
 /** A calendar day in the device's time zone, as `YYYY-MM-DD`. Values compare as strings. */
 export const localDateSchema = z.iso.date().regex(SUPPORTED_YEAR_PATTERN);

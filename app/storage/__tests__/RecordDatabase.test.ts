@@ -1,5 +1,6 @@
-import { FakeKeyValueStore } from '@dev/FakeKeyValueStore';
 import { z } from 'zod';
+
+import { FakeKeyValueStore } from '@dev/FakeKeyValueStore';
 
 import { JournaledStore } from '../JournaledStore';
 import { RecordDatabase } from '../RecordDatabase';

@@ -1,11 +1,10 @@
+import { parseText } from '@/domain/text/parseText';
 import { buildArchive, buildBackup, buildText } from '@tests/support/builders';
 
-import { parseText } from '@/domain/text/parseText';
-
-import { buildRecitationInput } from './support/inputs';
-import { createStoreServices, launchStores } from './support/launchStores';
 import { createStores, loadStores } from '../createStores';
 import { getParsedText } from '../getParsedText';
+import { buildRecitationInput } from './support/inputs';
+import { createStoreServices, launchStores } from './support/launchStores';
 
 jest.mock('@/domain/text/parseText', () => {
   const actual = jest.requireActual<{ parseText: typeof parseText }>('@/domain/text/parseText');

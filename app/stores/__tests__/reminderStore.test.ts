@@ -1,6 +1,6 @@
+import { createStores, loadStores } from '../createStores';
 import { buildRecitationInput, buildTextInput } from './support/inputs';
 import { createStoreServices, launchStores } from './support/launchStores';
-import { createStores, loadStores } from '../createStores';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2026, 2, 10, 12) }));
 

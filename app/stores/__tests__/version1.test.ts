@@ -1,10 +1,10 @@
 import { getLineLevels } from '@/domain/mastery/masteryLevels';
 
+import { createStores, loadStores } from '../createStores';
 import { getParsedText } from '../getParsedText';
 import backup from './fixtures/backup-v1.json';
 import records from './fixtures/records-v1.json';
 import { createStoreServices, launchStores } from './support/launchStores';
-import { createStores, loadStores } from '../createStores';
 
 // The fixtures stand for data on users' devices. When a test here fails, add a migration.
 const ITEMS = new Map(Object.entries(records).map(([key, value]) => [key, JSON.stringify(value)]));

@@ -44,6 +44,7 @@ describe('parseBackup', () => {
     ['indented', INDENTED_CONTENT],
     ['with CRLF line endings', `${INDENTED_CONTENT}\n`.replaceAll('\n', '\r\n')],
     ['with CR line endings', INDENTED_CONTENT.replaceAll('\n', '\r')],
+    ['with timestamps at another offset', CONTENT.replaceAll('12:00:00.000Z', '17:30:00+05:30')],
     ['with escaped non-ASCII characters', CONTENT.replace('é', '\\u00e9')],
     ['with unknown keys', CONTENT.replace(/"(id|version)":/g, '"note":[1],"__proto__":{"x":1},$&')],
   ])('reads a backup %s', (_, content) => {

@@ -1,11 +1,10 @@
+import type { LibraryEntry } from '@/domain/library/LibraryEntry';
 import { FakeAppLifecycle } from '@dev/FakeAppLifecycle';
 import { FakeBilling } from '@dev/FakeBilling';
 import { FakeKeyValueStore } from '@dev/FakeKeyValueStore';
 import { FakeNetwork } from '@dev/FakeNetwork';
 import { FakeRecognizer } from '@dev/FakeRecognizer';
 import { FakeReminderScheduler } from '@dev/FakeReminderScheduler';
-
-import type { LibraryEntry } from '@/domain/library/LibraryEntry';
 
 import { createStores, loadStores } from '../../createStores';
 

@@ -1,7 +1,6 @@
-import { buildArchive, buildBackup, buildRecitation, buildText } from '@tests/support/builders';
-
 import { BackupError } from '@/domain/backup/BackupError';
 import type { TextRecord } from '@/domain/records/text';
+import { buildArchive, buildBackup, buildRecitation, buildText } from '@tests/support/builders';
 
 import { buildRecitationInput, buildTextInput } from '../../__tests__/support/inputs';
 import { launchStores } from '../../__tests__/support/launchStores';

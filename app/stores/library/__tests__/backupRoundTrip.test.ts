@@ -6,7 +6,7 @@ import { buildRecitationInput, buildRoundInput } from '../../__tests__/support/i
 import { createId, type LaunchedStores, launchStores } from '../../__tests__/support/launchStores';
 import { readLibrary } from '../../__tests__/support/readLibrary';
 
-const PROPERTY_OPTIONS = { seed: 20260310, numRuns: 60 };
+const PROPERTY_OPTIONS = { seed: 20260310, numRuns: 60, plugins: [fc.beforeEach(resetClock)] };
 const HOUR_MS = 60 * 60 * 1000;
 
 const wordArbitrary = fc.oneof(
@@ -117,7 +117,7 @@ describe('backup round trip', () => {
       expect(selectLibraryItems(target)).toEqual(selectLibraryItems(source));
       expect(target.getEntries()).toEqual(source.getEntries());
     });
-    await fc.assert(property.beforeEach(resetClock), PROPERTY_OPTIONS);
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 
   it('changes nothing on a second import, also into a library that has diverged', async () => {
@@ -144,6 +144,6 @@ describe('backup round trip', () => {
         }
       },
     );
-    await fc.assert(property.beforeEach(resetClock), PROPERTY_OPTIONS);
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 });

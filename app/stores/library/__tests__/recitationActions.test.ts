@@ -61,6 +61,14 @@ describe('saveRecitation', () => {
     expect(recitation.sectionRange).toBeNull();
   });
 
+  it('leaves out hints beyond wordRange, which would make a backup invalid', async () => {
+    const { actions, text, input } = await launchWithRun('one two', { hintedIndexes: [3, 4, 5] });
+
+    const { detail } = await actions.loadRecitationDetail(text.id, input.id);
+
+    expect(detail.hintedIndexes).toEqual([3]);
+  });
+
   it('writes nothing for a repeated id', async () => {
     const { actions, items, input } = await launchWithRun('one two four');
     const expectedItems = new Map(items);

@@ -1,6 +1,5 @@
-import { generateProse } from '@dev/demo/generateProse';
-
 import type { TextInput } from '@/domain/library/editText';
+import { generateProse } from '@dev/demo/generateProse';
 
 import {
   buildRecitationInput,
