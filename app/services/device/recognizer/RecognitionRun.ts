@@ -10,7 +10,6 @@ import { checkLocaleSupport } from './localeSupport';
 import { waitMs } from './timing';
 import type { RecognitionRequest, RecognizerErrorCause, RecognizerEvent } from '../../Recognizer';
 
-
 /** Indexed by the count of consecutive failed sessions. One more failure ends the run. */
 const RESTART_DELAYS_MS = [0, 500, 1000, 2000];
 
