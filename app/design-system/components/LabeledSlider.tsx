@@ -14,36 +14,45 @@ interface LabeledSliderProps {
   minimumValue: number;
   maximumValue: number;
   step: number;
+  /** Puts the two labels beside the track instead of above it. */
+  isInline?: boolean;
   onValueChange: (value: number) => void;
   onSlidingComplete?: (value: number) => void;
 }
 
-export function LabeledSlider({ label, valueLabel, ...props }: LabeledSliderProps) {
+export function LabeledSlider({ label, valueLabel, isInline, ...props }: LabeledSliderProps) {
   const colors = useColors();
+  const slider = (
+    <Slider
+      {...props}
+      accessible
+      role="slider"
+      accessibilityLabel={label}
+      accessibilityValue={{ text: valueLabel }}
+      tapToSeek
+      minimumTrackTintColor={colors.fill.primary}
+      maximumTrackTintColor={colors.track}
+      thumbTintColor={colors.fill.primary}
+      style={[styles.slider, isInline && styles.inlineSlider]}
+    />
+  );
   return (
     <View>
       <Row justify="space-between" gap="sm">
         <Text variant="label" color="secondary">
           {label}
         </Text>
+        {isInline && slider}
         <Text variant="label" isTabular>
           {valueLabel}
         </Text>
       </Row>
-      <Slider
-        {...props}
-        accessible
-        role="slider"
-        accessibilityLabel={label}
-        accessibilityValue={{ text: valueLabel }}
-        tapToSeek
-        minimumTrackTintColor={colors.fill.primary}
-        maximumTrackTintColor={colors.track}
-        thumbTintColor={colors.fill.primary}
-        style={styles.slider}
-      />
+      {!isInline && slider}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ slider: { height: size.touchTarget } });
+const styles = StyleSheet.create({
+  slider: { height: size.touchTarget },
+  inlineSlider: { flex: 1, minWidth: '40%' },
+});
