@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { ReciteHiding } from '@/domain/recite/reciteHiding';
 import type { IndexRange } from '@/domain/text/types';
 
 export type TabParamList = {
@@ -36,12 +37,14 @@ export type RootStackParamList = {
     startsWithTypedRecall?: boolean;
   };
   ReadBack: PassageParams;
-  Recite: PassageParams;
+  Recite: PassageParams & { hiding?: ReciteHiding };
   Result: {
     textId: string;
     recitationId: string;
     /** True when the run has just ended, and false when it is opened from the history. */
     isNewRun: boolean;
+    /** The hiding of a run that has just ended, which Retry repeats. */
+    hiding?: ReciteHiding;
   };
   Timer: { textId: string };
   Plans: { limit: 'texts' | 'recitations'; blockedAction?: LimitedAction } | undefined;

@@ -88,6 +88,8 @@ function describeWord(text: string, { appearance, heard = '' }: WordDisplay): st
       return `${text} (missed)`;
     case 'substituted':
       return `${text} (heard “${heard}”)`;
+    case 'corrected':
+      return `${text} (marked as said)`;
     case 'hinted':
       return `${text} (hinted)`;
     case 'weak':

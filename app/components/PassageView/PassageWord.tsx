@@ -82,6 +82,9 @@ export function PassageWord({
       {appearance === 'missed' && (
         <View style={[styles.underline, { backgroundColor: colors.fill.primary }]} />
       )}
+      {appearance === 'corrected' && (
+        <Icon name="checkmarkCircle" size={size.iconSmall} color="success" />
+      )}
       {appearance === 'hinted' && <Icon name="hint" size={size.iconSmall} color="warning" />}
       {heard !== undefined && (
         <Text variant="label" color="accent" style={styles.heard}>

@@ -2,6 +2,7 @@
  * - `revealed`: as `visible`, but the bar that hid the word fades out.
  * - `missed`: underlined in the accent colour.
  * - `substituted`: tinted, and followed by `heard`.
+ * - `corrected`: followed by a check mark, for a substitution that counts as a match.
  * - `hinted`: followed by a light bulb.
  * - `weak`: tinted, for a word that is often missed.
  * - `highlighted`: part of the sentence that is being read aloud.
@@ -14,6 +15,7 @@ export type WordAppearance =
   | 'revealed'
   | 'missed'
   | 'substituted'
+  | 'corrected'
   | 'hinted'
   | 'weak'
   | 'highlighted';
