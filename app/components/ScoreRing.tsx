@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { ProgressRing, Text } from '@/design-system';
+import { type FillColor, ProgressRing, Text } from '@/design-system';
 
 const MIN_SUCCESS_PCT = 90;
 
@@ -8,6 +8,10 @@ const RING_SIZES = {
   small: { diameter: 56, strokeWidth: 6, textVariant: 'label' },
   large: { diameter: 100, strokeWidth: 10, textVariant: 'cardTitle' },
 } as const;
+
+export function getScoreFill(scorePct: number): FillColor {
+  return scorePct >= MIN_SUCCESS_PCT ? 'success' : 'primary';
+}
 
 interface ScoreRingProps {
   /** Null shows "—". */
@@ -39,7 +43,7 @@ export function ScoreRing({
       <ProgressRing
         {...dimensions}
         progress={(displayedPct ?? 0) / 100}
-        fill={valuePct !== null && valuePct >= MIN_SUCCESS_PCT ? 'success' : 'primary'}
+        fill={getScoreFill(valuePct ?? 0)}
       >
         {/* The ring has a fixed diameter, so its text cannot follow the system size. */}
         <Text variant={textVariant} allowFontScaling={false} isTabular>

@@ -1,0 +1,50 @@
+import { StyleSheet } from 'react-native';
+
+import { IconButton, Row, size, spacing } from '@/design-system';
+import type { RunSetup } from '@/domain/recite/RunSetup';
+
+import { ElapsedClock } from './ElapsedClock';
+import { HintButton } from './HintButton';
+import { Toolbar } from './Toolbar';
+import { Waveform } from './Waveform';
+import { useRunController, useRunState } from '../RunContext';
+import { useIsSilentFor } from '../useIsSilentFor';
+
+const NOT_HEARING_DELAY_MS = 12_000;
+
+export function ListeningToolbar({ setup }: { setup: RunSetup }) {
+  const { stop } = useRunController();
+  const isListening = useRunState((state) => state.phase === 'listening');
+  const isAtEnd = useRunState((state) => state.position?.nextWordIndex === setup.wordRange.end);
+  const isNotHearing = useIsSilentFor(NOT_HEARING_DELAY_MS);
+
+  const getCaption = () => {
+    if (!isListening) return 'One moment…';
+    if (isAtEnd) return "That's the end. Stop to see your score.";
+    if (isNotHearing) return 'Not hearing anything. Take your time, or move closer.';
+    return 'Go at your own pace.';
+  };
+
+  return (
+    <Toolbar
+      caption={getCaption()}
+      isCaptionEmphasized={isAtEnd || isNotHearing}
+      isOutlined={isListening}
+    >
+      <HintButton setup={setup} />
+      <Row gap="md" style={styles.meter}>
+        <ElapsedClock />
+        <Waveform />
+      </Row>
+      <IconButton
+        icon="stop"
+        label="Stop"
+        variant="primary"
+        diameter={size.control}
+        onPress={stop}
+      />
+    </Toolbar>
+  );
+}
+
+const styles = StyleSheet.create({ meter: { flexGrow: 1, paddingHorizontal: spacing.xs } });

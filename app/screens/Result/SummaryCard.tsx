@@ -1,0 +1,160 @@
+import { format } from 'date-fns/format';
+import { StyleSheet } from 'react-native';
+
+import { HeartLogo } from '@/components/HeartLogo';
+import { ScoreRing } from '@/components/ScoreRing';
+import { formatCount, formatNumber } from '@/components/formatCount';
+import { formatSectionRange } from '@/components/sectionSelection';
+import {
+  Badge,
+  Card,
+  radius,
+  Row,
+  size,
+  spacing,
+  Stack,
+  Text,
+  useAnnouncement,
+  useColors,
+  useCountUp,
+  useLayout,
+} from '@/design-system';
+import type { LibraryEntry } from '@/domain/library/LibraryEntry';
+import type { Recitation } from '@/domain/records/recitation';
+import { getHeadline } from '@/domain/result/getHeadline';
+import { isWordPerfect, type WordMarks } from '@/domain/result/markWords';
+import { formatDuration } from '@/domain/text/formatDuration';
+import { useLimits } from '@/stores/StoresContext';
+
+interface SummaryCardProps {
+  entry: LibraryEntry;
+  recitation: Recitation;
+  marks: WordMarks;
+  isNewRun: boolean;
+}
+
+export function SummaryCard(props: SummaryCardProps) {
+  const { entry, recitation, marks, isNewRun } = props;
+  const { hasLargeText } = useLayout();
+  const headline = getHeadline(recitation, marks, entry.recitations);
+  useAnnouncement(`${recitation.scorePct}%. ${headline}`);
+
+  return (
+    <Card gap="md">
+      <Row gap="lg" style={hasLargeText && styles.stacked}>
+        <CountingRing scorePct={recitation.scorePct} />
+        <Stack flex={hasLargeText ? undefined : 1} gap="xxs">
+          <Row gap="sm">
+            <Text role="heading" variant="cardTitle">
+              {headline}
+            </Text>
+            {isWordPerfect(marks) && <HeartLogo size={size.iconLarge} />}
+          </Row>
+          <DurationLine recitation={recitation} slotSeconds={entry.text.slotSeconds} />
+          <UsageLine isCounted={recitation.counted} isNewRun={isNewRun} />
+        </Stack>
+      </Row>
+      <Row gap="sm" align="stretch" style={hasLargeText && styles.stacked}>
+        <CountTile count={marks.droppedIndexes.size} label="dropped" />
+        <CountTile count={marks.substitutedIndexes.size} label="swapped" />
+        <CountTile count={marks.extraCount} label="extra" />
+      </Row>
+      <RunBadges {...props} />
+    </Card>
+  );
+}
+
+/** A component of its own, so that the count-up renders only the ring. */
+function CountingRing({ scorePct }: { scorePct: number }) {
+  const displayedPct = useCountUp(scorePct);
+  return <ScoreRing label="Score" size="large" valuePct={scorePct} displayedPct={displayedPct} />;
+}
+
+function DurationLine({
+  recitation,
+  slotSeconds,
+}: {
+  recitation: Recitation;
+  slotSeconds: number | null;
+}) {
+  const { durationSec, sectionRange } = recitation;
+  // The slot applies to the whole text.
+  const hasSlot = slotSeconds !== null && sectionRange === null;
+  const duration = formatDuration(durationSec);
+  return (
+    <>
+      <Text variant="small" color="secondary">
+        {hasSlot ? `${duration} of a ${formatDuration(slotSeconds)} slot` : `Took ${duration}`}
+      </Text>
+      {hasSlot && durationSec > slotSeconds && (
+        <Text variant="smallStrong" color="danger">
+          {formatDuration(durationSec - slotSeconds)} over
+        </Text>
+      )}
+    </>
+  );
+}
+
+function UsageLine({ isCounted, isNewRun }: { isCounted: boolean; isNewRun: boolean }) {
+  const { isPaid, remainingRecitationCount } = useLimits();
+  const remainder = isNewRun && !isPaid ? ` · ${remainingRecitationCount}\u00A0left` : '';
+  return (
+    <Text variant="small" color="secondary">
+      {isCounted ? `Used 1 free recitation${remainder}` : 'No free recitation used'}
+    </Text>
+  );
+}
+
+function CountTile({ count, label }: { count: number; label: string }) {
+  const colors = useColors();
+  const { hasLargeText } = useLayout();
+  return (
+    <Stack
+      accessible
+      aria-label={`${count} ${label}`}
+      flex={hasLargeText ? undefined : 1}
+      style={[styles.tile, { backgroundColor: colors.control }]}
+    >
+      <Text variant="bodyStrong">{formatNumber(count)}</Text>
+      <Text variant="caption" color="secondary">
+        {label}
+      </Text>
+    </Stack>
+  );
+}
+
+function RunBadges({ entry, recitation, marks, isNewRun }: SummaryCardProps) {
+  const { sectionRange, startedAt, isAdjusted, revisionId } = recitation;
+  const hintedCount = marks.hintedIndexes.size;
+  const badges = (
+    [
+      { isShown: !isNewRun, icon: 'calendar', label: format(startedAt, 'd MMM yyyy') },
+      { isShown: sectionRange !== null, icon: 'book', label: formatSectionRange(sectionRange) },
+      {
+        isShown: hintedCount > 0,
+        icon: 'hint',
+        label: `${formatCount(hintedCount, 'word')} hinted`,
+      },
+      { isShown: isAdjusted, icon: 'checkmarkCircle', label: 'Adjusted' },
+      { isShown: revisionId !== entry.text.revisionId, icon: 'edit', label: 'Text edited since' },
+    ] as const
+  ).filter(({ isShown }) => isShown);
+
+  if (badges.length === 0) return null;
+  return (
+    <Row gap="sm" wraps>
+      {badges.map(({ icon, label }) => (
+        <Badge key={icon} icon={icon} label={label} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  tile: {
+    paddingVertical: spacing.sm + spacing.xxs,
+    paddingLeft: spacing.md,
+    borderRadius: radius.field,
+  },
+});
