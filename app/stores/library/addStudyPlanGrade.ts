@@ -4,10 +4,11 @@ import { applyPracticeGrade } from '@/domain/scheduling/applyGrade';
 import { toLocalDate } from '@/domain/scheduling/localDate';
 import { isReviewDue } from '@/domain/scheduling/reviewQueue';
 import { isDayFinished, listTodaySteps } from '@/domain/studyPlan/listTodaySteps';
+import { supportsScoring } from '@/services/supportsScoring';
 import type { StoredChanges } from '@/storage/encodeChanges';
 
 import { countRemainingRecitations, type LibraryContext } from './LibraryContext';
-import { getParsedText } from '../getParsedText';
+import { createStudyPlanInput } from '../createStudyPlanInput';
 
 /** Adds the practice grade to `changes` when they finish today's study plan of a due text. */
 export async function addStudyPlanGrade(
@@ -25,17 +26,14 @@ export async function addStudyPlanGrade(
     changes.usage ?? context.usage.getState(),
   );
   const isPlanFinished = (canScore: boolean) => {
-    // `canTypeRecall` selects a step's tool but does not affect whether the step is done.
-    const tools = { canScore, canTypeRecall: true, remainingRecitationCount };
-    return isDayFinished(
-      listTodaySteps({ ...nextEntry, parsedText: getParsedText(text), tools, now }),
-    );
+    const input = createStudyPlanInput(nextEntry, { canScore, remainingRecitationCount }, now);
+    return isDayFinished(listTodaySteps(input));
   };
 
   // The availability check can take seconds, so it runs only when the result depends on it.
   const canScore =
     isPlanFinished(true) === isPlanFinished(false) ||
-    (await context.recognizer.getAvailability(text.locale)) !== 'unavailable';
+    supportsScoring(await context.recognizer.getAvailability(text.locale));
   if (!isPlanFinished(canScore)) return changes;
 
   const today = toLocalDate(now);

@@ -1,0 +1,58 @@
+import { Button, Card, Stack, Text, Touchable } from '@/design-system';
+import type { LibraryEntry } from '@/domain/library/LibraryEntry';
+import { formatCountdown, getCountdown } from '@/domain/scheduling/countdown';
+import { listWholeTextRecitations } from '@/domain/scheduling/wholeTextRuns';
+import { useStartLimitedAction } from '@/hooks/useStartLimitedAction';
+import { useRootNavigation } from '@/routes';
+
+import { estimateReviewMinutes } from './estimateReviewMinutes';
+
+interface ReviewCardProps {
+  entry: LibraryEntry;
+  now: Date;
+  /** When it is false, the review opens in Practice. */
+  canRecite: boolean;
+  isFirst: boolean;
+}
+
+export function ReviewCard({ entry, now, canRecite, isFirst }: ReviewCardProps) {
+  const navigation = useRootNavigation();
+  const startLimitedAction = useStartLimitedAction();
+  const { id: textId, title, talkAt } = entry.text;
+  const countdown = formatCountdown(getCountdown(talkAt, now));
+  const lastRun = listWholeTextRecitations(entry).at(-1);
+  const scoreLabel = lastRun ? `Last score ${lastRun.scorePct}%` : 'No score yet';
+  const actionLabel = canRecite ? 'Recite' : 'Practice';
+
+  const startReview = () => {
+    if (canRecite) startLimitedAction({ type: 'recite', params: { textId } });
+    else navigation.navigate('Practice', { textId });
+  };
+
+  // The whole card takes a tap. A screen reader gets its text and its button instead.
+  return (
+    <Touchable role="none" accessible={false} focusable={false} onPress={startReview}>
+      <Card gap="md">
+        <Stack gap="xxs">
+          <Text variant="overline" color={talkAt ? 'accent' : 'secondary'}>
+            {talkAt ? `Talk ${countdown}` : countdown}
+          </Text>
+          <Text role="heading" variant="cardTitle" align="left" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="small" color="secondary">
+            {`${scoreLabel} · about ${estimateReviewMinutes(entry)} min`}
+          </Text>
+        </Stack>
+        <Button
+          label={actionLabel}
+          aria-label={`${actionLabel} ${title}`}
+          icon={canRecite ? 'mic' : 'eyeOff'}
+          variant={isFirst ? 'primary' : 'secondary'}
+          isCompact
+          onPress={startReview}
+        />
+      </Card>
+    </Touchable>
+  );
+}

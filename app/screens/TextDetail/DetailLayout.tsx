@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { BottomFade, Card, Row, ScreenScaffold, spacing, Stack, useLayout } from '@/design-system';
+import type { LibraryEntry } from '@/domain/library/LibraryEntry';
+
+import { FullText } from './FullText';
+
+interface DetailLayoutProps {
+  entry: LibraryEntry;
+  /** Whether a single pane continues with the full text. Two panes always show it. */
+  showsFullText: boolean;
+  header: ReactElement;
+  primaryAction: ReactElement;
+  children: ReactElement;
+}
+
+/** On a phone, `children` scroll above the full text. In a wide window they are beside it. */
+export function DetailLayout({
+  entry,
+  showsFullText,
+  header,
+  primaryAction,
+  children,
+}: DetailLayoutProps) {
+  const { isTwoPane, isTablet, isShort, sidePaneWidth } = useLayout();
+
+  if (!isTwoPane) {
+    return (
+      <ScreenScaffold isScrollable={false} header={header} footer={primaryAction}>
+        <FullText
+          entry={entry}
+          header={<Stack style={showsFullText && styles.aboveText}>{children}</Stack>}
+          isCollapsed={!showsFullText}
+        />
+      </ScreenScaffold>
+    );
+  }
+
+  // A short window moves the action under the text, to leave the first pane its full height.
+  return (
+    <ScreenScaffold isScrollable={false} header={header}>
+      <Row flex={1} align="stretch" gap={isTablet ? 'xxl' : 'lg'}>
+        <Stack gap="sm" style={{ width: sidePaneWidth }}>
+          <Stack flex={1}>
+            <ScrollView contentContainerStyle={styles.sideContent}>{children}</ScrollView>
+            <BottomFade />
+          </Stack>
+          {!isShort && primaryAction}
+        </Stack>
+        <Stack flex={1} gap="sm">
+          <Card flex={1} style={isTablet ? styles.tabletTextCard : styles.textCard}>
+            <FullText entry={entry} />
+          </Card>
+          {isShort && primaryAction}
+        </Stack>
+      </Row>
+    </ScreenScaffold>
+  );
+}
+
+const styles = StyleSheet.create({
+  aboveText: { paddingBottom: spacing.lg },
+  sideContent: { paddingBottom: spacing.xl },
+  textCard: { paddingVertical: spacing.md },
+  tabletTextCard: { paddingTop: spacing.xl, paddingHorizontal: spacing.xxl },
+});

@@ -1,0 +1,102 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { ScoreRing } from '@/components/ScoreRing';
+import { formatRelativeDay } from '@/components/formatDay';
+import { Card, Icon, Row, size, spacing, Stack, Text, Touchable, useLayout } from '@/design-system';
+import type { LibraryEntry } from '@/domain/library/LibraryEntry';
+import { getNextReviewDate } from '@/domain/scheduling/reviewQueue';
+
+import { ScoreChart } from './ScoreChart';
+
+/** In a narrower card, bars beside the ring would be smaller than a touch target. */
+const MIN_SIDE_BY_SIDE_WIDTH = 358;
+
+interface ProgressCardProps {
+  entry: LibraryEntry;
+  readinessPct: number | null;
+  now: Date;
+  onOpenReadiness: () => void;
+  onOpenHistory: () => void;
+  onOpenRun: (recitationId: string) => void;
+}
+
+/** The readiness ring, the latest scores and the next review. */
+export function ProgressCard({
+  entry,
+  readinessPct,
+  now,
+  onOpenReadiness,
+  onOpenHistory,
+  onOpenRun,
+}: ProgressCardProps) {
+  const { width } = useWindowDimensions();
+  const { isTwoPane, sidePaneWidth, gutter, hasLargeText } = useLayout();
+  const cardWidth = isTwoPane ? sidePaneWidth : width - 2 * gutter;
+  const reviewDate = getNextReviewDate(entry, now);
+  const reviewLabel = reviewDate === null ? 'None' : formatRelativeDay(reviewDate, now);
+
+  const ring = (
+    <Touchable
+      aria-label={
+        readinessPct === null ? 'Readiness not measured yet' : `Readiness ${readinessPct}%`
+      }
+      accessibilityHint="Explains how readiness is worked out"
+      onPress={onOpenReadiness}
+    >
+      <Stack aria-hidden>
+        <ScoreRing valuePct={readinessPct} label="Readiness" size="large" caption="ready" />
+      </Stack>
+    </Touchable>
+  );
+  const chart = <ScoreChart entry={entry} now={now} onOpenRun={onOpenRun} />;
+  const historyLink = entry.recitations.length > 0 && (
+    <Touchable aria-label="History" onPress={onOpenHistory} style={styles.linkRow}>
+      <Text variant="label" color="accent">
+        History
+      </Text>
+      <Icon name="chevronRight" size={size.iconSmall} color="accent" />
+    </Touchable>
+  );
+
+  if (cardWidth < MIN_SIDE_BY_SIDE_WIDTH || hasLargeText) {
+    return (
+      <Card gap="md">
+        <Row gap="lg">
+          {ring}
+          <Stack flex={1} align="flex-start">
+            <Text variant="small" color="secondary">
+              {'Next review:\n'}
+              <Text variant="bodyStrong">{reviewLabel}</Text>
+            </Text>
+            {historyLink}
+          </Stack>
+        </Row>
+        {chart}
+      </Card>
+    );
+  }
+
+  return (
+    <Card style={styles.sideBySideCard}>
+      <Row gap="md">
+        <Stack style={styles.ringColumn}>{ring}</Stack>
+        <Stack flex={1}>
+          {chart}
+          <Row gap="xs" justify="space-between" style={styles.linkRow}>
+            <Text variant="caption" color="secondary">
+              Next review: <Text variant="label">{reviewLabel}</Text>
+            </Text>
+            {historyLink}
+          </Row>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The last row is as high as a touch target, which stands in for the bottom padding.
+  sideBySideCard: { paddingBottom: 0, paddingLeft: spacing.lg - spacing.xxs },
+  ringColumn: { paddingBottom: spacing.lg },
+  linkRow: { flexDirection: 'row', alignItems: 'center', minHeight: size.touchTarget },
+});
