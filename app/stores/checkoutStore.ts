@@ -25,15 +25,11 @@ export function isCheckoutBusy(status: CheckoutStatus): boolean {
   return BUSY_STATUSES.some((busyStatus) => busyStatus === status);
 }
 
-export type OffersStatus = 'loading' | 'ready' | 'offline' | 'unavailable';
-
 interface CheckoutState {
   offers: Offer[];
-  offersStatus: OffersStatus;
+  offersStatus: 'loading' | 'ready' | 'offline' | 'unavailable';
   /** The status of the latest purchase or restore. */
   status: CheckoutStatus;
-  /** The plan of the latest purchase, or null when the latest operation is a restore. */
-  requestedPlanId: PlanId | null;
   loadOffers: () => Promise<void>;
   /** Does nothing while busy. Resolves when the store answers, which can be after the timeout. */
   purchase: (planId: PlanId) => Promise<void>;
@@ -55,9 +51,9 @@ export function createCheckoutStore(dependencies: Dependencies) {
   let operationCount = 0;
 
   /** Returns a status setter that does nothing once a later operation has started. */
-  function startOperation(status: CheckoutStatus, requestedPlanId: PlanId | null) {
+  function startOperation(status: CheckoutStatus) {
     const operationNumber = ++operationCount;
-    store.setState({ status, requestedPlanId });
+    store.setState({ status });
     return (nextStatus: CheckoutStatus): void => {
       if (operationNumber === operationCount) store.setState({ status: nextStatus });
     };
@@ -99,7 +95,7 @@ export function createCheckoutStore(dependencies: Dependencies) {
 
   async function purchase(planId: PlanId): Promise<void> {
     if (isCheckoutBusy(store.getState().status)) return;
-    const setStatus = startOperation('purchasing', planId);
+    const setStatus = startOperation('purchasing');
     if (!(await network.isOnline())) {
       setStatus('unreachable');
       return;
@@ -123,7 +119,7 @@ export function createCheckoutStore(dependencies: Dependencies) {
 
   async function restore(): Promise<void> {
     if (isCheckoutBusy(store.getState().status)) return;
-    const setStatus = startOperation('restoring', null);
+    const setStatus = startOperation('restoring');
     const outcome = await raceActiveTimeout(requestRestore(), STORE_TIMEOUT_MS, appLifecycle);
     setStatus(outcome ?? 'restoreUnreachable');
   }
@@ -132,7 +128,6 @@ export function createCheckoutStore(dependencies: Dependencies) {
     offers: [],
     offersStatus: 'loading',
     status: 'idle',
-    requestedPlanId: null,
     loadOffers,
     purchase,
     restore,
