@@ -26,6 +26,7 @@ import type { PassageTextStyle } from './usePassageTextStyle';
 const TEXT_COLORS: Partial<Record<WordAppearance, TextColor>> = {
   dimmed: 'secondary',
   missed: 'accent',
+  weak: 'accent',
 };
 
 interface PassageWordProps {
