@@ -1,0 +1,23 @@
+import { Button, Card, Stack, Text } from '@/design-system';
+
+export function NoSlotCard({ onSetSlot }: { onSetSlot: () => void }) {
+  return (
+    <Card gap="md">
+      <Stack gap="xxs">
+        <Text role="heading" variant="bodyStrong">
+          How long have you got?
+        </Text>
+        <Text variant="small" color="secondary">
+          With a time slot, the timer counts down and shows where you should be.
+        </Text>
+      </Stack>
+      <Button
+        label="Set a time slot"
+        icon="clock"
+        variant="secondary"
+        isCompact
+        onPress={onSetSlot}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,62 @@
+import type { FillColor, TextColor } from '@/design-system';
+import { formatDuration } from '@/domain/text/formatDuration';
+
+import {
+  getOvertimeSeconds,
+  type Mark,
+  MIN_RUN_SECONDS,
+  type TimerReading,
+  type TimerStatus,
+} from './timerRules';
+
+interface DialTone {
+  /** States in words what the colours show. */
+  label: string;
+  fill: FillColor;
+  textColor: TextColor;
+}
+
+export const MARK_TONES: Record<Mark, DialTone> = {
+  75: { label: '75% used', fill: 'warning', textColor: 'warning' },
+  90: { label: '90% used', fill: 'primary', textColor: 'accent' },
+  100: { label: "Time's up", fill: 'danger', textColor: 'danger' },
+};
+
+const OVERTIME_TONE: DialTone = { label: 'Overtime', fill: 'danger', textColor: 'danger' };
+
+const STATUS_LABELS: Record<TimerStatus, string> = {
+  idle: 'Ready',
+  running: '',
+  paused: 'Paused',
+  finished: 'Finished',
+};
+
+/** Returns the words and colours of the dial. */
+export function describeDial(
+  run: TimerReading & { status: TimerStatus },
+  activeMark: Mark | null,
+): DialTone & { clock: string; caption: string } {
+  const { status, elapsedSeconds, slotSeconds } = run;
+  const tone = selectTone(run, activeMark);
+  if (slotSeconds === null) {
+    return { ...tone, clock: formatDuration(elapsedSeconds), caption: 'elapsed' };
+  }
+
+  const slot = formatDuration(slotSeconds);
+  if (status === 'finished') {
+    return { ...tone, clock: formatDuration(elapsedSeconds), caption: `of ${slot}` };
+  }
+  const caption = elapsedSeconds > slotSeconds ? `over ${slot}` : `left of ${slot}`;
+  return { ...tone, clock: formatDuration(Math.abs(slotSeconds - elapsedSeconds)), caption };
+}
+
+function selectTone(
+  run: TimerReading & { status: TimerStatus },
+  activeMark: Mark | null,
+): DialTone {
+  if (getOvertimeSeconds(run) > 0) return OVERTIME_TONE;
+  if (activeMark !== null && run.status !== 'finished') return MARK_TONES[activeMark];
+  const isTooShort = run.status === 'finished' && run.elapsedSeconds < MIN_RUN_SECONDS;
+  const label = isTooShort ? 'Stopped' : STATUS_LABELS[run.status];
+  return { label, fill: 'success', textColor: 'primary' };
+}
