@@ -1,7 +1,8 @@
 import { listWeakIndexes, type WordMarks } from './markWords';
-import type { LibraryEntry } from '../library/LibraryEntry';
 import { getLineRangesOfWords, getWeakLineRanges } from '../mastery/weakLines';
+import type { Mastery } from '../records/mastery';
 import type { Recitation } from '../records/recitation';
+import type { TextRecord } from '../records/text';
 import type { IndexRange, ParsedText } from '../text/types';
 
 /** The passage to practise. With neither range, it is the whole text. */
@@ -12,7 +13,7 @@ interface NextPractice {
 }
 
 interface ScoredRun {
-  entry: Pick<LibraryEntry, 'text' | 'mastery'>;
+  entry: { text: Pick<TextRecord, 'revisionId'>; mastery: Mastery };
   /** The current revision, which may be newer than that of `recitation`. */
   parsedText: ParsedText;
   recitation: Recitation;
