@@ -1,60 +1,81 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { spacing, Stack, useScreenInsets } from '@/design-system';
+import { Row, spacing, Stack, useScreenInsets } from '@/design-system';
 import type { LibraryEntry } from '@/domain/library/LibraryEntry';
 import { sortForLibrary, sortForStudy } from '@/domain/library/sortEntries';
 
 import { FreePlanCounters } from './FreePlanCounters';
+import { LapsedPlanNote } from './LapsedPlanNote';
 import { LibraryCard } from './LibraryCard';
 import { UnreadableRecordsNotice } from './UnreadableRecordsNotice';
 import { UpNextCard } from './UpNextCard';
 
-const MIN_CARD_WIDTH = 310;
-const CELL_PADDING = spacing.md / 2;
+const MIN_COLUMN_WIDTH = 310;
 
 interface LibraryListProps {
   entries: readonly LibraryEntry[];
   now: Date;
+  showsCounters: boolean;
 }
 
 /** One column on a phone, and a grid in a wider window. Only rendered cards parse their text. */
-export const LibraryList = memo(function LibraryList({ entries, now }: LibraryListProps) {
+export const LibraryList = memo(function LibraryList({
+  entries,
+  now,
+  showsCounters,
+}: LibraryListProps) {
   const insets = useScreenInsets();
   const { width, fontScale } = useWindowDimensions();
   const listWidth = width - insets.left - insets.right;
-  const columnCount = Math.max(1, Math.floor(listWidth / (MIN_CARD_WIDTH * fontScale)));
+  const columnCount = Math.max(
+    1,
+    Math.floor(listWidth / (MIN_COLUMN_WIDTH * Math.max(1, fontScale))),
+  );
   const sortedEntries = useMemo(() => sortForLibrary(entries, now), [entries, now]);
   const studyEntries = useMemo(() => sortForStudy(sortedEntries, now), [sortedEntries, now]);
 
+  const renderRow = ({ item: row }: { item: GridRow }) => (
+    <Row gap="md" align="stretch" style={styles.row}>
+      {row.map((entry, columnIndex) => (
+        <Stack key={columnIndex} flex={1}>
+          {entry && <LibraryCard entry={entry} now={now} />}
+        </Stack>
+      ))}
+    </Row>
+  );
+
   return (
-    <View style={styles.list}>
-      <FlashList
-        data={sortedEntries}
-        numColumns={columnCount}
-        keyExtractor={({ text }) => text.id}
-        renderItem={({ item }) => (
-          <View style={styles.cell}>
-            <LibraryCard entry={item} now={now} />
-          </View>
-        )}
-        ListHeaderComponent={
-          <Stack gap="lg" style={styles.header}>
-            <FreePlanCounters />
-            <UnreadableRecordsNotice />
-            {studyEntries.length > 0 && <UpNextCard entries={studyEntries} now={now} />}
-          </Stack>
-        }
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: insets.tabBar }}
-      />
-    </View>
+    <FlashList
+      data={splitIntoRows(sortedEntries, columnCount)}
+      renderItem={renderRow}
+      ListHeaderComponent={
+        <Stack gap="md" style={styles.row}>
+          {showsCounters && <FreePlanCounters />}
+          <LapsedPlanNote />
+          <UnreadableRecordsNotice />
+          {studyEntries.length > 0 && <UpNextCard entries={studyEntries} now={now} />}
+        </Stack>
+      }
+      showsVerticalScrollIndicator={false}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom: insets.tabBar }}
+    />
   );
 });
 
-const styles = StyleSheet.create({
-  list: { flex: 1, marginHorizontal: -CELL_PADDING },
-  header: { paddingHorizontal: CELL_PADDING, paddingBottom: spacing.lg },
-  cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingBottom: spacing.md },
-});
+/** The last row is padded with undefined. */
+type GridRow = (LibraryEntry | undefined)[];
+
+// FlashList 2.0 keeps stale row heights when its own numColumns changes, as it does on rotation.
+function splitIntoRows(entries: readonly LibraryEntry[], columnCount: number): GridRow[] {
+  return Array.from({ length: Math.ceil(entries.length / columnCount) }, (_row, rowIndex) =>
+    Array.from(
+      { length: columnCount },
+      (_cell, columnIndex) => entries[rowIndex * columnCount + columnIndex],
+    ),
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingBottom: spacing.md } });

@@ -1,14 +1,17 @@
-import { IconButton, LargeHeader, ScreenScaffold } from '@/design-system';
+import { IconButton, LargeHeader, ScreenScaffold, useLayout } from '@/design-system';
 import { useLibrarySnapshot } from '@/hooks/useLibrarySnapshot';
 import { useStartLimitedAction } from '@/hooks/useStartLimitedAction';
 
 import { EmptyLibrary } from './EmptyLibrary';
+import { FreePlanCounters } from './FreePlanCounters';
 import { LibraryList } from './LibraryList';
 import { UnreadableRecordsNotice } from './UnreadableRecordsNotice';
 
 export function LibraryScreen() {
   const { entries, now } = useLibrarySnapshot();
   const startLimitedAction = useStartLimitedAction();
+  const { isTwoPane, hasLargeText } = useLayout();
+  const hasCountersInHeader = isTwoPane && !hasLargeText;
 
   if (entries.length === 0) {
     return (
@@ -25,6 +28,7 @@ export function LibraryScreen() {
       isScrollable={false}
       header={
         <LargeHeader title="Library">
+          {hasCountersInHeader && <FreePlanCounters />}
           <IconButton
             icon="add"
             label="Add a talk"
@@ -34,7 +38,7 @@ export function LibraryScreen() {
         </LargeHeader>
       }
     >
-      <LibraryList entries={entries} now={now} />
+      <LibraryList entries={entries} now={now} showsCounters={!hasCountersInHeader} />
     </ScreenScaffold>
   );
 }

@@ -1,4 +1,6 @@
-import { Button, Card, Stack, Text, Touchable } from '@/design-system';
+import { StyleSheet } from 'react-native';
+
+import { Button, Card, Stack, Text, Touchable, useLayout } from '@/design-system';
 import type { LibraryEntry } from '@/domain/library/LibraryEntry';
 import { formatCountdown, getCountdown } from '@/domain/scheduling/countdown';
 import { listWholeTextRecitations } from '@/domain/scheduling/wholeTextRuns';
@@ -16,6 +18,8 @@ interface ReviewCardProps {
 }
 
 export function ReviewCard({ entry, now, canRecite, isFirst }: ReviewCardProps) {
+  const { isTwoPane, hasLargeText } = useLayout();
+  const isHorizontal = isTwoPane && !hasLargeText;
   const navigation = useRootNavigation();
   const startLimitedAction = useStartLimitedAction();
   const { id: textId, title, talkAt } = entry.text;
@@ -32,8 +36,8 @@ export function ReviewCard({ entry, now, canRecite, isFirst }: ReviewCardProps) 
   // The whole card takes a tap. A screen reader gets its text and its button instead.
   return (
     <Touchable role="none" accessible={false} focusable={false} onPress={startReview}>
-      <Card gap="md">
-        <Stack gap="xxs">
+      <Card gap="md" style={isHorizontal && styles.horizontalCard}>
+        <Stack gap="xxs" style={isHorizontal && styles.summary}>
           <Text variant="overline" color={talkAt ? 'accent' : 'secondary'}>
             {talkAt ? `Talk ${countdown}` : countdown}
           </Text>
@@ -56,3 +60,9 @@ export function ReviewCard({ entry, now, canRecite, isFirst }: ReviewCardProps) 
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  // In a narrow pane the button wraps below the summary.
+  horizontalCard: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  summary: { flexGrow: 1, flexBasis: 200 },
+});

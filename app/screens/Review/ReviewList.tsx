@@ -35,6 +35,7 @@ export function ReviewList({ queue, now, footer }: ReviewListProps) {
       )}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
+      showsVerticalScrollIndicator={false}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: insets.tabBar }}
     />

@@ -5,6 +5,7 @@ import { BottomFade, Card, Row, ScreenScaffold, spacing, Stack, useLayout } from
 import type { LibraryEntry } from '@/domain/library/LibraryEntry';
 
 import { FullText } from './FullText';
+import { useSummaryPane } from './useSummaryPane';
 
 interface DetailLayoutProps {
   entry: LibraryEntry;
@@ -23,7 +24,8 @@ export function DetailLayout({
   primaryAction,
   children,
 }: DetailLayoutProps) {
-  const { isTwoPane, isTablet, isShort, sidePaneWidth } = useLayout();
+  const { isTwoPane, isTablet, isShort } = useLayout();
+  const summaryPane = useSummaryPane();
 
   if (!isTwoPane) {
     return (
@@ -40,8 +42,8 @@ export function DetailLayout({
   // A short window moves the action under the text, to leave the first pane its full height.
   return (
     <ScreenScaffold isScrollable={false} header={header}>
-      <Row flex={1} align="stretch" gap={isTablet ? 'xxl' : 'lg'}>
-        <Stack gap="sm" style={{ width: sidePaneWidth }}>
+      <Row flex={1} align="stretch" gap={isTablet ? 'xl' : 'lg'}>
+        <Stack gap="sm" style={{ width: summaryPane.width }}>
           <Stack flex={1}>
             <ScrollView contentContainerStyle={styles.sideContent}>{children}</ScrollView>
             <BottomFade />
@@ -63,5 +65,5 @@ const styles = StyleSheet.create({
   aboveText: { paddingBottom: spacing.lg },
   sideContent: { paddingBottom: spacing.xl },
   textCard: { paddingVertical: spacing.md },
-  tabletTextCard: { paddingTop: spacing.xl, paddingHorizontal: spacing.xxl },
+  tabletTextCard: { paddingTop: spacing.xl, paddingHorizontal: spacing.xl },
 });

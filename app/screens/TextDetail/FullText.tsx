@@ -1,9 +1,9 @@
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PassageView } from '@/components/PassageView/PassageView';
 import { VISIBLE_WORD, type WordDisplay } from '@/components/PassageView/WordDisplay';
-import { radius, Row, spacing, Text, useColors } from '@/design-system';
+import { radius, Row, spacing, Stack, Text, useColors } from '@/design-system';
 import type { LibraryEntry } from '@/domain/library/LibraryEntry';
 import { getOftenMissedIndexes } from '@/domain/mastery/weakLines';
 import type { IndexRange } from '@/domain/text/types';
@@ -45,10 +45,14 @@ export function FullText({ entry: { text, mastery }, header, isCollapsed = false
 function TintLegend() {
   const colors = useColors();
   return (
-    <Row gap="sm" style={styles.legend}>
-      <View style={[styles.swatch, { backgroundColor: colors.accentTint }]} />
-      <Text variant="caption" color="secondary">
-        Words you often miss
+    <Row accessible gap="xs" style={styles.legend}>
+      <Stack style={[styles.sample, { backgroundColor: colors.accentTint }]}>
+        <Text variant="small" color="accent">
+          Tinted
+        </Text>
+      </Stack>
+      <Text variant="small" color="secondary">
+        words are ones you often miss.
       </Text>
     </Row>
   );
@@ -56,5 +60,5 @@ function TintLegend() {
 
 const styles = StyleSheet.create({
   legend: { paddingBottom: spacing.sm },
-  swatch: { width: spacing.xxl, height: spacing.lg, borderRadius: radius.word },
+  sample: { paddingHorizontal: spacing.xs, borderRadius: radius.word },
 });

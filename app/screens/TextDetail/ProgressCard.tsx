@@ -1,15 +1,13 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ScoreRing } from '@/components/ScoreRing';
 import { formatRelativeDay } from '@/components/formatDay';
-import { Card, Icon, Row, size, spacing, Stack, Text, Touchable, useLayout } from '@/design-system';
+import { Card, Icon, Row, size, spacing, Stack, Text, Touchable } from '@/design-system';
 import type { LibraryEntry } from '@/domain/library/LibraryEntry';
 import { getNextReviewDate } from '@/domain/scheduling/reviewQueue';
 
 import { ScoreChart } from './ScoreChart';
-
-/** In a narrower card, bars beside the ring would be smaller than a touch target. */
-const MIN_SIDE_BY_SIDE_WIDTH = 358;
+import { useSummaryPane } from './useSummaryPane';
 
 interface ProgressCardProps {
   entry: LibraryEntry;
@@ -29,9 +27,7 @@ export function ProgressCard({
   onOpenHistory,
   onOpenRun,
 }: ProgressCardProps) {
-  const { width } = useWindowDimensions();
-  const { isTwoPane, sidePaneWidth, gutter, hasLargeText } = useLayout();
-  const cardWidth = isTwoPane ? sidePaneWidth : width - 2 * gutter;
+  const { isNarrow } = useSummaryPane();
   const reviewDate = getNextReviewDate(entry, now);
   const reviewLabel = reviewDate === null ? 'None' : formatRelativeDay(reviewDate, now);
 
@@ -58,7 +54,7 @@ export function ProgressCard({
     </Touchable>
   );
 
-  if (cardWidth < MIN_SIDE_BY_SIDE_WIDTH || hasLargeText) {
+  if (isNarrow) {
     return (
       <Card gap="md">
         <Row gap="lg">
