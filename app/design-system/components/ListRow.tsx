@@ -10,13 +10,17 @@ import { radius, size, spacing } from '../tokens/scale';
 
 interface RowTextProps {
   title: string;
+  /** Truncates a title that the user wrote. By default the title wraps freely. */
+  maxTitleLineCount?: number;
   subtitle?: string;
 }
 
-function RowText({ title, subtitle }: RowTextProps) {
+function RowText({ title, maxTitleLineCount, subtitle }: RowTextProps) {
   return (
     <Stack flex={1}>
-      <Text variant="bodyStrong">{title}</Text>
+      <Text variant="bodyStrong" numberOfLines={maxTitleLineCount}>
+        {title}
+      </Text>
       {subtitle !== undefined && (
         <Text variant="small" color="secondary">
           {subtitle}
@@ -33,7 +37,15 @@ interface ListRowProps extends RowTextProps, Omit<TouchableProps, 'children'> {
 }
 
 /** A pressable row. Its accessible name is the title, a comma and the subtitle. */
-export function ListRow({ title, subtitle, leading, trailing, style, ...props }: ListRowProps) {
+export function ListRow({
+  title,
+  maxTitleLineCount,
+  subtitle,
+  leading,
+  trailing,
+  style,
+  ...props
+}: ListRowProps) {
   return (
     <Touchable
       aria-label={subtitle ? `${title}, ${subtitle}` : title}
@@ -41,7 +53,7 @@ export function ListRow({ title, subtitle, leading, trailing, style, ...props }:
       style={[styles.row, style]}
     >
       {leading}
-      <RowText title={title} subtitle={subtitle} />
+      <RowText title={title} maxTitleLineCount={maxTitleLineCount} subtitle={subtitle} />
       {trailing === undefined ? <Icon name="chevronRight" color="secondary" /> : trailing}
     </Touchable>
   );
