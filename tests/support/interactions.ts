@@ -41,6 +41,11 @@ export async function typeText(label: string, text: string): Promise<void> {
   await runAction(() => fireEvent.changeText(field, text));
 }
 
+export async function setSwitch(name: string, value: boolean): Promise<void> {
+  const control = screen.getByRole('switch', { name });
+  await runAction(() => fireEvent(control, 'valueChange', value));
+}
+
 export function openScreen<Name extends keyof RootStackParamList>(
   name: Name,
   params: RootStackParamList[Name],

@@ -46,6 +46,10 @@ export async function renderApp({
     ...fakes,
     /** Returns new stores that hold what is in storage now. */
     readStores: () => openStores(services),
+    readTexts: async () => {
+      const { library } = await openStores(services);
+      return [...library.getState().entries.values()].map(({ text }) => text);
+    },
     restartApp: async () => {
       view.unmount();
       view = await launchApp();

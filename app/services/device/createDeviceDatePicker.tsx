@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import type { DatePicker, DatePickerOptions, InlineDatePickerProps } from '../DatePicker';
 
-function InlineDatePicker({ schemeName, onChange, ...props }: InlineDatePickerProps) {
+export function InlineDatePicker({ schemeName, onChange, ...props }: InlineDatePickerProps) {
   return (
     <DateTimePicker
       {...props}
@@ -14,7 +14,7 @@ function InlineDatePicker({ schemeName, onChange, ...props }: InlineDatePickerPr
   );
 }
 
-function openDialog(options: DatePickerOptions): Promise<Date | null> {
+export function openDatePickerDialog(options: DatePickerOptions): Promise<Date | null> {
   return new Promise((resolve) => {
     DateTimePickerAndroid.open({
       ...options,
@@ -26,6 +26,6 @@ function openDialog(options: DatePickerOptions): Promise<Date | null> {
 
 export function createDeviceDatePicker(): DatePicker {
   return Platform.OS === 'android'
-    ? { kind: 'dialog', open: openDialog }
+    ? { kind: 'dialog', open: openDatePickerDialog }
     : { kind: 'inline', Control: InlineDatePicker };
 }
