@@ -95,7 +95,7 @@ function SectionRow({ section, sectionNumber, level, isSelected, onPress }: Sect
         </Text>
       </View>
       <Stack flex={1}>
-        <Text variant="bodyStrong" align="left" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={1}>
           {section.title}
         </Text>
         <Text variant="caption" color="secondary">

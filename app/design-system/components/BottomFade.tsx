@@ -6,16 +6,16 @@ import { useColors } from '../theme/ThemeContext';
 import { spacing } from '../tokens/scale';
 
 /** Fades scrolling content into the background at the bottom edge of its parent. */
-export function BottomFade() {
+export function BottomFade({ height = spacing.xl }: { height?: number }) {
   const { background } = useColors();
   const gradientId = useId();
   return (
-    <View aria-hidden style={styles.fade}>
+    <View aria-hidden style={[styles.fade, { height }]}>
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={background} stopOpacity={0} />
-            <Stop offset="1" stopColor={background} stopOpacity={1} />
+            <Stop offset="0.7" stopColor={background} stopOpacity={1} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
@@ -30,7 +30,6 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
-    height: spacing.xl,
     pointerEvents: 'none',
   },
 });

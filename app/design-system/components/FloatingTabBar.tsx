@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
+import { BottomFade } from './BottomFade';
 import { Icon } from './Icon';
 import { Capsule } from './Surface';
 import { Text } from './Text';
@@ -37,7 +38,8 @@ export function FloatingTabBar<Name extends string>({
 }: FloatingTabBarProps<Name>) {
   const insets = useScreenInsets();
   return (
-    <View style={[styles.container, { bottom: insets.bottom }]}>
+    <View style={[styles.container, { paddingBottom: insets.bottom }]}>
+      <BottomFade height={insets.tabBar} />
       <Capsule role="tablist" gap="xs" style={styles.capsule}>
         {tabs.map((tab, index) => (
           <TabButton
@@ -109,8 +111,11 @@ function TabButton({
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: SIDE_MARGIN,
-    right: SIDE_MARGIN,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: spacing.lg,
+    paddingHorizontal: SIDE_MARGIN,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

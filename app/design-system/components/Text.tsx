@@ -19,7 +19,7 @@ interface TextProps extends NativeTextProps {
 export function Text({
   variant = 'body',
   color = 'primary',
-  align,
+  align = 'left',
   isTabular,
   style,
   ...props
