@@ -54,7 +54,13 @@ function ReciteContent({ entry, params }: ReciteContentProps) {
 
   const idleControls = (
     <>
-      <IdleControls setup={setup} gate={gate} hiding={hiding} onChangeHiding={setHiding} />
+      <IdleControls
+        setup={setup}
+        gate={gate}
+        isFirstTry={entry.text.isSample && entry.recitations.length === 0}
+        hiding={hiding}
+        onChangeHiding={setHiding}
+      />
       {isTwoPane && parsedText.sections.length > 1 && (
         <SectionList
           parsedText={parsedText}

@@ -1,5 +1,5 @@
-import { Card, Row, SegmentedBar, Stack, Text } from '@/design-system';
 import { getScoreFill } from '@/components/ScoreRing';
+import { Card, Row, SegmentedBar, Stack, Text } from '@/design-system';
 import { listRunSections } from '@/domain/recite/runProgress';
 import { computeRangeScorePct, type WordMarks } from '@/domain/result/markWords';
 import type { IndexRange, ParsedText } from '@/domain/text/types';

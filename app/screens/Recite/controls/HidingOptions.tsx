@@ -1,7 +1,7 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { HIDING_MODE_LABELS } from '@/components/hidingModeLabels';
-import { LabeledSlider, RadioRow, SwitchRow } from '@/design-system';
+import { LabeledSlider, RadioRow, spacing, SwitchRow } from '@/design-system';
 import {
   getProgressivePct,
   MAX_DENSITY_PCT,
@@ -48,7 +48,9 @@ export function HidingOptions({ hiding, onChangeHiding }: HidingProps) {
             onPress={() => onChangeHiding({ ...hiding, mode })}
           />
           {mode === hiding.mode && (
-            <ModeAdjustment hiding={hiding} onChangeHiding={onChangeHiding} />
+            <View style={styles.adjustment}>
+              <ModeAdjustment hiding={hiding} onChangeHiding={onChangeHiding} />
+            </View>
           )}
         </View>
       ))}
@@ -97,3 +99,5 @@ function ModeAdjustment({ hiding, onChangeHiding }: HidingProps) {
       return null;
   }
 }
+
+const styles = StyleSheet.create({ adjustment: { paddingLeft: spacing.xxl + spacing.xxs } });

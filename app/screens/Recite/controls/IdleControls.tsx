@@ -1,25 +1,26 @@
 import { useState } from 'react';
 
 import { LanguageSheet } from '@/components/LanguageSheet';
-import { NoticeCard } from '@/design-system';
 import type { RunSetup } from '@/domain/recite/RunSetup';
 import { runWithSaveErrorToast } from '@/hooks/runWithSaveErrorToast';
 import { useLibraryStore } from '@/stores/StoresContext';
 
 import type { HidingProps } from './HidingOptions';
 import { ReadyToolbar } from './ReadyToolbar';
-import { useRunState } from '../RunContext';
 import { LanguageNotice } from '../notices/LanguageNotice';
 import { PermissionNotice } from '../notices/PermissionNotice';
+import { ReadyNotice } from '../notices/ReadyNotice';
 import type { StartGate } from '../useStartGate';
 
 interface IdleControlsProps extends HidingProps {
   setup: RunSetup;
   gate: StartGate;
+  /** Whether this is the sample before its first run. */
+  isFirstTry: boolean;
 }
 
 /** The controls before a run: Start, or the notice that says why a run cannot start. */
-export function IdleControls({ setup, gate, ...hidingProps }: IdleControlsProps) {
+export function IdleControls({ setup, gate, isFirstTry, ...hidingProps }: IdleControlsProps) {
   const updateText = useLibraryStore((state) => state.updateText);
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
 
@@ -32,7 +33,7 @@ export function IdleControls({ setup, gate, ...hidingProps }: IdleControlsProps)
       case 'available':
         return (
           <>
-            <LastRunNotice />
+            <ReadyNotice isFirstTry={isFirstTry} />
             <ReadyToolbar gate={gate} {...hidingProps} />
           </>
         );
@@ -60,29 +61,4 @@ export function IdleControls({ setup, gate, ...hidingProps }: IdleControlsProps)
       />
     </>
   );
-}
-
-function LastRunNotice() {
-  const phase = useRunState((state) => state.phase);
-  if (phase === 'silent') {
-    return (
-      <NoticeCard
-        icon="micOff"
-        color="blue"
-        title="Nothing to score"
-        message="Didn't hear anything — this one doesn't count."
-      />
-    );
-  }
-  if (phase === 'failed') {
-    return (
-      <NoticeCard
-        icon="error"
-        color="red"
-        title="Couldn't listen"
-        message="This one doesn't count. Close any app that's using the microphone, then start again."
-      />
-    );
-  }
-  return null;
 }

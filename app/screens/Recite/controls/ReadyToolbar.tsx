@@ -1,21 +1,19 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BottomSheet, Button, useLayout } from '@/design-system';
+import { Button, ListGroup, useLayout } from '@/design-system';
 import { useLimits } from '@/stores/StoresContext';
 
-import { HidingOptions, type HidingProps, RECITE_MODE_LABELS } from './HidingOptions';
+import { HidingButton } from './HidingButton';
+import { HidingOptions, type HidingProps } from './HidingOptions';
 import { Toolbar } from './Toolbar';
 import type { StartGate } from '../useStartGate';
 
+/** Start and the modes, which are in a sheet on a phone and on a card on a tablet. */
 export function ReadyToolbar({ gate, ...hidingProps }: HidingProps & { gate: StartGate }) {
-  const { isNarrow, isTwoPane } = useLayout();
+  const { isTablet, isTwoPane } = useLayout();
   const { isPaid, remainingRecitationCount } = useLimits();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const closeSheet = () => setIsSheetOpen(false);
-
+  const hasModeCard = isTablet && isTwoPane;
   const isChecking = gate.status === 'checking';
-  const modeLabel = RECITE_MODE_LABELS[hidingProps.hiding.mode];
   const readyCaption = isPaid
     ? 'Your voice stays on this device.'
     : `Free recitations left: ${remainingRecitationCount}`;
@@ -23,15 +21,7 @@ export function ReadyToolbar({ gate, ...hidingProps }: HidingProps & { gate: Sta
   return (
     <>
       <Toolbar caption={isChecking ? 'Checking this device…' : readyCaption}>
-        <Button
-          label={modeLabel}
-          aria-label={`Hiding mode: ${modeLabel}`}
-          variant="secondary"
-          icon={isNarrow || isTwoPane ? undefined : 'eyeOff'}
-          trailingIcon="chevronUp"
-          onPress={() => setIsSheetOpen(true)}
-          style={styles.modeButton}
-        />
+        {!hasModeCard && <HidingButton {...hidingProps} />}
         <Button
           label="Start"
           icon="mic"
@@ -40,16 +30,13 @@ export function ReadyToolbar({ gate, ...hidingProps }: HidingProps & { gate: Sta
           style={styles.startButton}
         />
       </Toolbar>
-      <BottomSheet
-        isOpen={isSheetOpen}
-        title="What to hide"
-        onClose={closeSheet}
-        footer={<Button label="Done" onPress={closeSheet} />}
-      >
-        <HidingOptions {...hidingProps} />
-      </BottomSheet>
+      {hasModeCard && (
+        <ListGroup>
+          <HidingOptions {...hidingProps} />
+        </ListGroup>
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ modeButton: { flexShrink: 1 }, startButton: { flexGrow: 1 } });
+const styles = StyleSheet.create({ startButton: { flexGrow: 1 } });
