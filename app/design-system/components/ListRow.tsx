@@ -22,7 +22,7 @@ function RowText({ title, maxTitleLineCount, subtitle }: RowTextProps) {
         {title}
       </Text>
       {subtitle !== undefined && (
-        <Text variant="small" color="secondary">
+        <Text variant="small" color="secondary" align="left">
           {subtitle}
         </Text>
       )}
