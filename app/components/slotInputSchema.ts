@@ -13,5 +13,5 @@ export const slotInputSchema = z.string().transform((input, context) => {
   const result = parseSlotInput(input);
   if (result.isValid) return result.slotSeconds;
   context.addIssue(SLOT_ERRORS[result.cause]);
-  return z.NEVER;
+  return null;
 });

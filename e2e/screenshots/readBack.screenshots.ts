@@ -30,17 +30,17 @@ test('read-back-playing', async ({ app }) => {
 });
 
 test('read-back-your-turn', async ({ app }) => {
-  await openToast(app, { wordDurationMs: 300 });
-  await app.pressControl('checkbox', 'Loop');
+  await openToast(app, { wordDurationMs: 1_000 });
   await app.pressControl('checkbox', 'Pause to repeat');
-  await app.pressButton('Play');
-  // The gap lasts as long as the sentence took, so a clock jump makes it outlast the capture.
+  // The gap lasts as long as the sentence took, so a backdated start makes it outlast the capture.
   await app.page.evaluate(() => {
     const getRealNow = performance.now.bind(performance);
-    performance.now = () => getRealNow() + 60_000;
+    performance.now = () => getRealNow() - 60_000;
   });
-  await app.expectText('Your turn');
+  await app.pressButton('Play');
+  await app.getControl('button', 'Pause').waitFor();
   await app.page.evaluate(() => Reflect.deleteProperty(performance, 'now'));
+  await app.expectText('Your turn');
   await captureState(app, 'read-back-your-turn');
 });
 

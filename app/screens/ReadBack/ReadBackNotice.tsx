@@ -17,7 +17,7 @@ export function ReadBackNotice({ cause, locale, onRetry }: ReadBackNoticeProps) 
         <NoticeCard
           icon="speakerOff"
           title={`No offline voice for ${getLanguageName(locale)}`}
-          message="Download one in this device's speech settings, under Accessibility, then come back."
+          message="Download one in this device's speech settings, under Accessibility."
         >
           <Button label="Check again" onPress={onRetry} />
         </NoticeCard>

@@ -1,7 +1,8 @@
 import { PassageOptions } from '@/components/PassageOptions';
 import { SectionList } from '@/components/SectionList';
 import { toggleSection } from '@/components/sectionSelection';
-import { CompactHeader, ScreenScaffold } from '@/design-system';
+import { CompactHeader, ScreenScaffold, useLayout } from '@/design-system';
+import type { ParsedText } from '@/domain/text/types';
 import { useKeepAwakeWhileFocused } from '@/hooks/useKeepAwakeWhileFocused';
 import { useLibraryEntry } from '@/hooks/useLibraryEntry';
 import { useStableCallback } from '@/hooks/useStableCallback';
@@ -20,15 +21,15 @@ export function ReadBackScreen({ route, navigation }: RootScreenProps<'ReadBack'
   const pressSection = useStableCallback((sectionIndex: number) =>
     selectSections(toggleSection(sectionRange, sectionIndex)),
   );
+  const { isNarrow, hasLargeText } = useLayout();
   useKeepAwakeWhileFocused();
 
   const hasVoice = voiceStatus === 'available';
   const isCheckingVoice = voiceStatus === 'checking';
   const hasProblem = playback.state.status === 'failed' || (!hasVoice && !isCheckingVoice);
-  const unitLabel = parsedText.paragraphs.some(({ kind }) => kind === 'verse')
-    ? 'Line'
-    : 'Sentence';
-  const positionLabel = `${unitLabel} ${playback.sentenceIndex + 1} of ${sentenceCount}`;
+  const position = `${playback.sentenceIndex + 1} of ${sentenceCount}`;
+  const positionLabel =
+    isNarrow || hasLargeText ? position : `${getUnitLabel(parsedText)} ${position}`;
 
   return (
     <ScreenScaffold
@@ -36,7 +37,7 @@ export function ReadBackScreen({ route, navigation }: RootScreenProps<'ReadBack'
       header={
         <CompactHeader
           title="Read-back"
-          subtitle={isCheckingVoice ? 'Finding a voice…' : positionLabel}
+          subtitle={isCheckingVoice ? 'Loading…' : positionLabel}
           onBack={() => navigation.goBack()}
         >
           <PassageOptions
@@ -78,4 +79,8 @@ export function ReadBackScreen({ route, navigation }: RootScreenProps<'ReadBack'
       {playback.state.status === 'gap' && <RepeatPrompt durationMs={playback.state.durationMs} />}
     </ScreenScaffold>
   );
+}
+
+function getUnitLabel({ paragraphs }: ParsedText): string {
+  return paragraphs.some(({ kind }) => kind === 'verse') ? 'Line' : 'Sentence';
 }

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   ReduceMotion,
@@ -9,12 +9,10 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import {
-  Icon,
+  Badge,
   radius,
   Row,
   spacing,
-  Surface,
-  Text,
   useAnnouncement,
   useColors,
   useLayout,
@@ -23,7 +21,7 @@ import {
 
 const PROMPT = 'Your turn';
 
-/** Floats over the passage during the repeat gap. Its bar shrinks over `durationMs`. */
+/** Shown below the passage during the repeat gap. Its bar shrinks over `durationMs`. */
 export function RepeatPrompt({ durationMs }: { durationMs: number }) {
   const colors = useColors();
   const { isTwoPane } = useLayout();
@@ -43,28 +41,17 @@ export function RepeatPrompt({ durationMs }: { durationMs: number }) {
   const barStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: remainingShare.get() }] }));
 
   return (
-    <Surface
-      surface="primary"
-      gap="xs"
-      style={[styles.prompt, { bottom: isTwoPane ? insets.bottom : spacing.sm }]}
-    >
-      <Row gap="sm">
-        <Icon name="personVoice" />
-        <Text variant="bodyStrong">{PROMPT}</Text>
-      </Row>
-      <Animated.View style={[styles.bar, { backgroundColor: colors.text.onFill }, barStyle]} />
-    </Surface>
+    <Row gap="md" style={[styles.prompt, isTwoPane && { paddingBottom: insets.bottom }]}>
+      <Badge label={PROMPT} icon="personVoice" fill="success" isLarge />
+      <View style={[styles.track, { backgroundColor: colors.track }]}>
+        <Animated.View style={[styles.bar, { backgroundColor: colors.fill.success }, barStyle]} />
+      </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  prompt: {
-    position: 'absolute',
-    alignSelf: 'center',
-    paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.pill,
-    pointerEvents: 'none',
-  },
-  bar: { height: 3, borderRadius: radius.pill, transformOrigin: 'left' },
+  prompt: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  track: { flex: 1, height: spacing.sm, overflow: 'hidden', borderRadius: radius.pill },
+  bar: { flex: 1, transformOrigin: 'left' },
 });

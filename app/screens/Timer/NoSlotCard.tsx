@@ -8,7 +8,7 @@ export function NoSlotCard({ onSetSlot }: { onSetSlot: () => void }) {
           How long have you got?
         </Text>
         <Text variant="small" color="secondary">
-          With a time slot, the timer counts down and shows where you should be.
+          With a slot, the timer counts down and keeps you on pace.
         </Text>
       </Stack>
       <Button

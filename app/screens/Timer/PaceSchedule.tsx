@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Card, Row, Stack, Text } from '@/design-system';
 import { formatDuration } from '@/domain/text/formatDuration';
 
@@ -16,7 +18,7 @@ export function PaceSchedule({ parts, elapsedSeconds }: PaceScheduleProps) {
   const dueIndex = findDuePartIndex(parts, elapsedSeconds);
   const firstIndex = Math.max(0, Math.min(dueIndex, parts.length - MAX_ROW_COUNT));
   return (
-    <Card gap="md">
+    <Card gap="md" style={styles.card}>
       <Row justify="space-between" gap="md">
         <Text variant="overline" color="secondary">
           Running order
@@ -46,3 +48,5 @@ export function PaceSchedule({ parts, elapsedSeconds }: PaceScheduleProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

@@ -9,7 +9,7 @@ const MAIN_ACTION_LABELS: Record<TimerStatus, string> = {
   idle: 'Start',
   running: 'Pause',
   paused: 'Resume',
-  finished: 'Go again',
+  finished: 'Restart',
 };
 
 export function TimerControls({ run }: { run: TimerRun }) {

@@ -9,6 +9,7 @@ import { useElapsedMs } from './useElapsedMs';
 import type { TimerRun } from './useTimerRun';
 
 const MIN_DIAMETER = 200;
+const MAX_DIAMETER = 660;
 
 // Shares of the diameter.
 const STROKE_WIDTH_SHARE = 0.05;
@@ -30,9 +31,9 @@ const DEFAULT_LAP_MS = 60_000;
 export function TimerDial({ run, activeMark }: { run: TimerRun; activeMark: Mark | null }) {
   const [diameter, setDiameter] = useState(MIN_DIAMETER);
   const measureArea = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
-    setDiameter(Math.max(MIN_DIAMETER, Math.floor(Math.min(layout.width, layout.height))));
+    setDiameter(Math.max(MIN_DIAMETER, Math.min(layout.width, layout.height, MAX_DIAMETER)));
 
-  const { label, clock, caption, fill, textColor } = describeDial(run, activeMark);
+  const { label, clock, caption, fill, labelColor } = describeDial(run, activeMark);
   const labelStyle = createFontStyle(diameter * LABEL_SIZE_SHARE);
   return (
     <View style={styles.area} onLayout={measureArea}>
@@ -45,7 +46,7 @@ export function TimerDial({ run, activeMark }: { run: TimerRun; activeMark: Mark
         <ElapsedRing run={run} diameter={diameter} fill={fill}>
           <Text
             variant="cardTitle"
-            color={textColor === 'primary' ? 'secondary' : textColor}
+            color={labelColor}
             allowFontScaling={false}
             style={[labelStyle, { minHeight: labelStyle.lineHeight }]}
           >
@@ -53,7 +54,7 @@ export function TimerDial({ run, activeMark }: { run: TimerRun; activeMark: Mark
           </Text>
           <Text
             variant="hero"
-            color={textColor}
+            color={fill === 'danger' ? 'danger' : 'primary'}
             isTabular
             allowFontScaling={false}
             style={createFontStyle((diameter * CLOCK_WIDTH_SHARE) / measureClockEm(clock))}

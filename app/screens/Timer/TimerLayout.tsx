@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Row, ScreenScaffold, spacing, Stack, useLayout } from '@/design-system';
+import { Row, ScreenScaffold, size, spacing, Stack, useLayout } from '@/design-system';
 
 interface TimerLayoutProps {
   header: ReactNode;
@@ -42,9 +42,9 @@ export function TimerLayout({ header, dial, summary, schedule, controls }: Timer
     return (
       <ScreenScaffold header={header}>
         {dial}
-        <Row gap="lg" align="flex-start" style={styles.columns}>
+        <Row gap="lg" align="stretch" justify="center" style={styles.columns}>
           {schedule && <Stack flex={1}>{schedule}</Stack>}
-          <Stack flex={1} gap="md">
+          <Stack flex={1} gap="md" justify="space-between" style={styles.controlColumn}>
             {summary}
             {controls}
           </Stack>
@@ -64,5 +64,6 @@ export function TimerLayout({ header, dial, summary, schedule, controls }: Timer
 const styles = StyleSheet.create({
   sideScroll: { flexGrow: 0 },
   sideContent: { gap: spacing.md },
+  controlColumn: { maxWidth: size.column },
   columns: { marginTop: spacing.lg },
 });

@@ -13,16 +13,16 @@ interface DialTone {
   /** States in words what the colours show. */
   label: string;
   fill: FillColor;
-  textColor: TextColor;
+  labelColor: TextColor;
 }
 
 export const MARK_TONES: Record<Mark, DialTone> = {
-  75: { label: '75% used', fill: 'warning', textColor: 'warning' },
-  90: { label: '90% used', fill: 'primary', textColor: 'accent' },
-  100: { label: "Time's up", fill: 'danger', textColor: 'danger' },
+  75: { label: '75% used', fill: 'warning', labelColor: 'warning' },
+  90: { label: '90% used', fill: 'primary', labelColor: 'accent' },
+  100: { label: "Time's up", fill: 'danger', labelColor: 'danger' },
 };
 
-const OVERTIME_TONE: DialTone = { label: 'Overtime', fill: 'danger', textColor: 'danger' };
+const OVERTIME_TONE: DialTone = { label: 'Overtime', fill: 'danger', labelColor: 'danger' };
 
 const STATUS_LABELS: Record<TimerStatus, string> = {
   idle: 'Ready',
@@ -58,5 +58,5 @@ function selectTone(
   if (activeMark !== null && run.status !== 'finished') return MARK_TONES[activeMark];
   const isTooShort = run.status === 'finished' && run.elapsedSeconds < MIN_RUN_SECONDS;
   const label = isTooShort ? 'Stopped' : STATUS_LABELS[run.status];
-  return { label, fill: 'success', textColor: 'primary' };
+  return { label, fill: 'success', labelColor: 'secondary' };
 }

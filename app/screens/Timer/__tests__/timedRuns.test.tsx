@@ -56,7 +56,7 @@ describe('stored runs', () => {
   it('include each of two consecutive runs', async () => {
     const { readStoredDurations } = await runTimer(20);
     await pressButton('Finish');
-    await pressButton('Go again');
+    await pressButton('Restart');
     await advanceTime(10_000);
     await pressButton('Finish');
     expect(await readStoredDurations()).toEqual([20, 10]);

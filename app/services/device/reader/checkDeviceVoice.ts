@@ -1,9 +1,9 @@
-import { SpeechSupport } from '@modules/speech-support';
 import { getAvailableVoicesAsync, type Voice as NativeVoice, VoiceQuality } from 'expo-speech';
 import { Platform } from 'react-native';
 
 import { hasSameScript, resolveLocale } from '@/domain/languages/resolveLocale';
 import { getLanguageCode } from '@/domain/text/getLanguageCode';
+import { SpeechSupport } from '@modules/speech-support';
 
 import type { VoiceCheck } from '../../Synthesizer';
 import { raceActiveTimeout } from '../../raceActiveTimeout';
