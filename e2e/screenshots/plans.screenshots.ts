@@ -72,3 +72,9 @@ test('plans-scoring-unavailable', async ({ app }) => {
   await openPlans(app);
   await captureState(app, 'plans-scoring-unavailable');
 });
+
+test('plans-settings-card', async ({ app }) => {
+  await openPlans(app, { buttons: ['Confirm', 'Done'] });
+  await app.pressControl('tab', 'Settings');
+  await captureState(app, 'plans-settings-card');
+});

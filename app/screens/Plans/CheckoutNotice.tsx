@@ -26,7 +26,7 @@ const NOTICES: Partial<Record<CheckoutStatus, ComponentProps<typeof NoticeCard>>
   pending: {
     icon: 'hourglass',
     title: 'Waiting for approval or payment',
-    message: 'Your plan starts when the store confirms it. Open Heartsay as soon as that happens.',
+    message: 'Once the store confirms it, open Heartsay to start your plan.',
   },
   unverified: {
     icon: 'warning',
@@ -37,19 +37,18 @@ const NOTICES: Partial<Record<CheckoutStatus, ComponentProps<typeof NoticeCard>>
     icon: 'checkmarkCircle',
     color: 'green',
     title: 'Purchase restored',
-    message: 'We found your plan in this store account.',
+    message: 'Welcome back.',
   },
   nothingToRestore: {
     icon: 'info',
     color: 'blue',
     title: 'Nothing to restore',
-    message:
-      'This store account has no active plan. If you paid with another account, sign in to that one.',
+    message: 'This store account has no active plan. Did you pay with another one?',
   },
   restoreUnreachable: {
     icon: 'offline',
     title: "Couldn't reach the store. You were not charged.",
-    message: 'Check your connection and store sign-in, then try again.',
+    message: "Check that you're online and signed in to the store, then try again.",
   },
 };
 

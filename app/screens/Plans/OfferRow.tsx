@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   tabletRow: { minHeight: size.listRow + spacing.sm },
   shortRow: { minHeight: size.touchTarget + spacing.xs },
   name: { columnGap: spacing.sm },
-  price: { maxWidth: '45%' },
+  price: { maxWidth: '55%' },
   skeletonMark: { width: size.icon, height: size.icon, borderRadius: radius.pill },
   skeletonBar: { width: size.listRow, height: spacing.md, borderRadius: radius.pill },
 });

@@ -1,10 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { ManageSubscriptionButton } from '@/components/ManageSubscriptionButton';
-import { describePlan, PLAN_NAMES } from '@/components/describePlan';
-import { Button, Card, IconTile, Row, Stack, Text, useLayout } from '@/design-system';
+import { PaidPlanCard } from '@/components/PaidPlanCard';
+import { Button, Stack, useLayout } from '@/design-system';
 import type { Entitlement } from '@/domain/records/entitlement';
-import { useNow } from '@/hooks/useNow';
 import type { CheckoutStatus } from '@/stores/checkoutStore';
 
 import { CheckoutNotice } from './CheckoutNotice';
@@ -25,7 +23,6 @@ export function PaidSummary({
   onContinue,
   onUpgrade,
 }: PaidSummaryProps) {
-  const now = useNow();
   const { isTablet } = useLayout();
   // Every other notice is about a purchase, and the paid plan supersedes it.
   const isRestoreOutcome = status === 'restored' || status === 'restoreUnreachable';
@@ -35,23 +32,12 @@ export function PaidSummary({
       justify={isTablet ? 'center' : 'space-between'}
       style={styles.grow}
     >
-      <Card gap="md">
-        <Row gap="md">
-          <IconTile icon="star" color="yellow" />
-          <Stack flex={1}>
-            <Text role="heading" variant="section">
-              {`${PLAN_NAMES[entitlement.plan]} plan`}
-            </Text>
-            <Text variant="small" color="secondary">
-              {describePlan(entitlement, now)}
-            </Text>
-          </Stack>
-        </Row>
-        {entitlement.hasSubscription && <ManageSubscriptionButton isCompact />}
-        {entitlement.plan !== 'lifetime' && status !== 'purchased' && (
-          <Button label="Switch to lifetime" variant="secondary" isCompact onPress={onUpgrade} />
-        )}
-      </Card>
+      <PaidPlanCard
+        entitlement={entitlement}
+        upgradeButton={
+          status === 'purchased' ? undefined : { label: 'Switch to lifetime', onPress: onUpgrade }
+        }
+      />
       <Stack gap="md">
         {isRestoreOutcome && <CheckoutNotice status={status} />}
         <Stack>

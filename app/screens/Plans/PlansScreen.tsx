@@ -18,8 +18,13 @@ import { useUnscorableLocale } from './useUnscorableLocale';
 const MIN_EXPANDED_HERO_WINDOW_HEIGHT = 780;
 
 const FREE_HERO = {
-  headline: "Recite until it's yours.",
+  headline: "Recite until it's\u00A0yours.",
   footnote: 'Hiding modes, read-back, timer and backup stay free. No ads on any plan.',
+};
+
+const UPGRADE_HERO = {
+  headline: 'Pay once, keep\u00A0it all.',
+  footnote: 'Everything in your subscription, with nothing to renew.',
 };
 
 const PAID_HERO = {
@@ -49,6 +54,9 @@ export function PlansScreen({ navigation, route }: RootScreenProps<'Plans'>) {
   const { paidEntitlement, status } = checkout;
   const showsSummary =
     paidEntitlement !== null && (!isUpgrading || paidEntitlement.plan === 'lifetime');
+  const purchaseHero = paidEntitlement ? UPGRADE_HERO : FREE_HERO;
+  // The first purchase or restore hides the limit, which leaves room for its notice.
+  const showsLimit = limit !== undefined && !paidEntitlement && status === 'idle';
   useAnnouncement(showsSummary ? PAID_HERO.headline : null);
 
   const closeScreen = () => navigation.goBack();
@@ -58,8 +66,8 @@ export function PlansScreen({ navigation, route }: RootScreenProps<'Plans'>) {
       toolbar={<PlansToolbar checkout={checkout} onClose={closeScreen} />}
       hero={
         <PlansHero
-          {...(paidEntitlement ? PAID_HERO : FREE_HERO)}
-          limitLabel={limit && !paidEntitlement ? LIMIT_LABELS[limit] : undefined}
+          {...(showsSummary ? PAID_HERO : purchaseHero)}
+          limitLabel={showsLimit ? LIMIT_LABELS[limit] : undefined}
           isExpanded={showsSummary && windowHeight >= MIN_EXPANDED_HERO_WINDOW_HEIGHT}
         />
       }

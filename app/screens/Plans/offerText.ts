@@ -14,8 +14,7 @@ export function formatTrialLength({ count, unit }: NonNullable<Offer['trial']>):
 
 /** Returns the disclosure that both stores require beside the purchase button. */
 export function describeOfferTerms({ planId, price, trial }: Offer): string {
-  if (planId === 'lifetime')
-    return `One payment of ${price}. It never renews, and it's yours to keep.`;
+  if (planId === 'lifetime') return `One payment of ${price}. It never renews.`;
   const recurringPrice = `${price} ${BILLING_PERIOD_LABELS[planId]}`;
   const cost = trial
     ? `Free for ${formatTrialLength(trial)}, then ${recurringPrice}`

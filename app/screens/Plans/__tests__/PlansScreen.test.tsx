@@ -33,7 +33,7 @@ describe('offers', () => {
       /^Yearly/,
       'Free for 7 days, then $24.99 a year. Auto-renews until you cancel in your store settings.',
     ],
-    [/^Lifetime/, "One payment of $49.99. It never renews, and it's yours to keep."],
+    [/^Lifetime/, 'One payment of $49.99. It never renews.'],
   ])('discloses the terms of %s', async (planName, expectedTerms) => {
     await openPlans();
 
