@@ -24,7 +24,10 @@ const HETERONYMS = new Set(
 );
 
 /** The dictionary's first pronunciation of these words is mistaken or belongs to a name. */
-const EXCLUDED_WORDS = new Set('adman bras coif fie lats lemma lire nous ow whew wiry'.split(' '));
+const EXCLUDED_WORDS = new Set(
+  `adman bras coif cumming dais dioceses fie lats lemma lire nous ow specialities terns typography
+  wearily whew wiry`.split(/\s+/),
+);
 
 /** These come first in their group, so that "to" and "too" also match the reading of `2`. */
 const NUMBER_WORDS = new Set(['oh', 'one', 'two', 'four', 'fourth', 'six', 'eight']);

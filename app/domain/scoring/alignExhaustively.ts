@@ -1,63 +1,60 @@
 import { getTextLength } from './spans';
-import { findMatches, type LatticePair, type Span } from '../spokenForms/findMatches';
+import { findMatches } from '../spokenForms/findMatches';
+import type { LatticePair, Span } from '../spokenForms/types';
 
 /** The weights order the criteria: matched words first, then pairs of adjacent matches. */
 const WORD_WEIGHT = 1000;
 const ADJACENCY_WEIGHT = 1;
 
-/** A linked list of matches, with the total weight of the list. */
 interface Alignment {
   weight: number;
-  match: Span;
-  rest: Alignment | null;
+  matches: Span[];
 }
 
-function isBetter(alignment: Alignment, other: Alignment): boolean {
-  if (alignment.weight !== other.weight) return alignment.weight > other.weight;
-  return alignment.match.textStart < other.match.textStart;
-}
+const EMPTY: Alignment = { weight: 0, matches: [] };
 
-/** Returns the weight of `alignment` when it follows a match that ends at the given indexes. */
-function weighAfter({ weight, match }: Alignment, textEnd: number, heardEnd: number): number {
-  const isAdjacent = match.textStart === textEnd && match.heardStart === heardEnd;
-  return weight + (isAdjacent ? ADJACENCY_WEIGHT : 0);
+/** Returns the heavier alignment, then the one that starts earlier in the text, then `first`. */
+function chooseBetter(first: Alignment, second: Alignment): Alignment {
+  if (first.weight !== second.weight) return first.weight > second.weight ? first : second;
+  return (first.matches[0]?.textStart ?? 0) <= (second.matches[0]?.textStart ?? 0) ? first : second;
 }
 
 /**
- * Aligns `window` by dynamic programming over every pair of its words: a weighted longest common
- * subsequence in which one match may cover several words. Ties go to the earliest text position.
+ * Aligns `gap` by dynamic programming over every pair of its words: a weighted longest common
+ * subsequence in which one match may cover several words on either side.
  */
-export function alignExhaustively(pair: LatticePair, window: Span): Span[] {
-  const { textStart, textEnd, heardStart, heardEnd } = window;
-  // A sentinel for the match after the window. After the last text word nothing is adjacent.
-  const sentinelStart = textEnd < pair.text.terms.length ? textEnd : Infinity;
-  const sentinel = { ...window, textStart: sentinelStart, heardStart: heardEnd };
-  const empty: Alignment = { weight: 0, match: sentinel, rest: null };
-
-  // Each cell holds the best alignment of the words from its indexes to the end of the window.
+export function alignExhaustively(pair: LatticePair, gap: Span): Span[] {
+  const { textStart, textEnd, heardStart, heardEnd } = gap;
   const rowLength = heardEnd - heardStart + 1;
-  const cells = new Array<Alignment>((textEnd - textStart + 1) * rowLength).fill(empty);
-  const getOffset = (textIndex: number, heardIndex: number) =>
+  const getCell = (textIndex: number, heardIndex: number) =>
     (textIndex - textStart) * rowLength + heardIndex - heardStart;
+
+  // Both tables hold the best alignment from a cell to the end of the gap. `bestAfterMatch` assumes
+  // that a match ends at the cell, so a match that starts there gains `ADJACENCY_WEIGHT`.
+  const lastCell = getCell(textEnd, heardEnd);
+  const best = new Array<Alignment>(lastCell + 1).fill(EMPTY);
+  const bestAfterMatch = [...best];
+  const precedesMatch = textEnd < pair.text.terms.length;
+  if (precedesMatch) bestAfterMatch[lastCell] = { weight: ADJACENCY_WEIGHT, matches: [] };
 
   for (let textIndex = textEnd - 1; textIndex >= textStart; textIndex -= 1) {
     for (let heardIndex = heardEnd - 1; heardIndex >= heardStart; heardIndex -= 1) {
-      const offset = getOffset(textIndex, heardIndex);
-      const withoutHeardWord = cells[offset + 1] ?? empty;
-      const withoutTextWord = cells[offset + rowLength] ?? empty;
-      let best = isBetter(withoutTextWord, withoutHeardWord) ? withoutTextWord : withoutHeardWord;
+      const cell = getCell(textIndex, heardIndex);
+      let alignment = chooseBetter(best[cell + 1] ?? EMPTY, best[cell + rowLength] ?? EMPTY);
+      let afterMatch = alignment;
       for (const match of findMatches(pair, textIndex, heardIndex)) {
         if (match.textEnd > textEnd || match.heardEnd > heardEnd) continue;
-        const rest = cells[getOffset(match.textEnd, match.heardEnd)] ?? empty;
-        const weight =
-          WORD_WEIGHT * getTextLength(match) + weighAfter(rest, match.textEnd, match.heardEnd);
-        if (weight >= best.weight) best = { weight, match, rest };
+        const rest = bestAfterMatch[getCell(match.textEnd, match.heardEnd)] ?? EMPTY;
+        const weight = WORD_WEIGHT * getTextLength(match) + rest.weight;
+        const matches = [match, ...rest.matches];
+        alignment = chooseBetter({ weight, matches }, alignment);
+        afterMatch = chooseBetter({ weight: weight + ADJACENCY_WEIGHT, matches }, afterMatch);
       }
-      cells[offset] = best;
+      best[cell] = alignment;
+      bestAfterMatch[cell] = afterMatch;
     }
   }
 
-  const matches: Span[] = [];
-  for (let cell = cells[0]; cell?.rest; cell = cell.rest) matches.push(cell.match);
-  return matches;
+  const followsMatch = textStart > 0;
+  return (followsMatch ? bestAfterMatch : best)[0]?.matches ?? [];
 }

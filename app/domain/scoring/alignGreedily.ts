@@ -1,5 +1,6 @@
 import { countTextWords, getGap, getHeardLength, getTextLength } from './spans';
-import { findMatches, type LatticePair, type Span } from '../spokenForms/findMatches';
+import { findMatches } from '../spokenForms/findMatches';
+import type { LatticePair, Span } from '../spokenForms/types';
 
 /** The shortest unbroken run that is unlikely to be chance. */
 export const MIN_RUN_LENGTH = 3;

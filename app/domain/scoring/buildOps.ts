@@ -1,8 +1,8 @@
 import { getGap } from './spans';
 import type { WordOp } from '../records/recitation';
-import type { Span } from '../spokenForms/findMatches';
+import type { NumberPhrase } from '../spokenForms/findNumberPhrases';
 import { isHesitation } from '../spokenForms/isHesitation';
-import type { IndexRange } from '../text/types';
+import type { Span } from '../spokenForms/types';
 
 interface Alignment {
   whole: Span;
@@ -10,7 +10,7 @@ interface Alignment {
   notReachedIndex: number | null;
   heardWords: readonly string[];
   /** The numbers of the transcript. Each substitutes for one text word: "twenty five" for `20`. */
-  numberPhrases: readonly IndexRange[];
+  numberPhrases: readonly NumberPhrase[];
 }
 
 /** Returns one op for each text word and each extra word, in order, with the spans' indexes. */
@@ -21,7 +21,11 @@ export function buildOps({
   heardWords,
   numberPhrases,
 }: Alignment): WordOp[] {
-  const phraseEnds = new Map(numberPhrases.map(({ start, end }) => [start, end]));
+  const phraseEnds = new Map(
+    numberPhrases
+      .filter(({ isDigitSequence }) => !isDigitSequence)
+      .map(({ start, end }) => [start, end]),
+  );
   const ops: WordOp[] = [];
 
   function addGapOps({ textStart, textEnd, heardStart, heardEnd }: Span): void {

@@ -1,6 +1,6 @@
 import { createLcsTable } from './createLcsTable';
 import { findLowerBound, indexOccurrences } from './occurrences';
-import type { Span } from '../spokenForms/findMatches';
+import type { Span } from '../spokenForms/types';
 
 /** How many equally good positions are compared on each side. This bounds repetitive input. */
 const MAX_CANDIDATE_COUNT = 32;

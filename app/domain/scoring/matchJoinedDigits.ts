@@ -1,5 +1,5 @@
-import type { LatticePair, Span } from '../spokenForms/findMatches';
 import { getNumberWord } from '../spokenForms/numberWords';
+import type { LatticePair, Span } from '../spokenForms/types';
 
 /**
  * Recognizers join counted digits into one word, so "one two three four" with a dropped word is

@@ -1,9 +1,9 @@
 import { findLowerBound } from './occurrences';
 import { getGap, getTextLength, getWholeSpan } from './spans';
 import type { Term } from '../spokenForms/createTerm';
-import type { LatticePair, Span } from '../spokenForms/findMatches';
-import { getNumberWord, listReadings } from '../spokenForms/numberWords';
-import type { IndexRange } from '../text/types';
+import type { NumberPhrase } from '../spokenForms/findNumberPhrases';
+import { getFinalNumberWord, listReadings } from '../spokenForms/numberWords';
+import type { LatticePair, Span } from '../spokenForms/types';
 
 /**
  * Removes each match whose heard words are only part of a longer number, so that `20` does not
@@ -14,35 +14,38 @@ import type { IndexRange } from '../text/types';
  * @param phrases The numbers of the transcript, from `findNumberPhrases`.
  */
 export function rejectPartialNumbers(
-  { text, heard }: LatticePair,
+  pair: LatticePair,
   matches: readonly Span[],
-  phrases: readonly IndexRange[],
+  phrases: readonly NumberPhrase[],
 ): Span[] {
+  const { text, heard } = pair;
   const { language } = text;
   const { minus, decimalPoint } = language.table;
   const signKeys = [minus, decimalPoint].flatMap((template) => listReadings(template, language));
   const heardEnds = matches.map(({ heardEnd }) => heardEnd);
-  const whole = getWholeSpan({ text, heard });
+  const whole = getWholeSpan(pair);
 
   function isNumeric(term: Term | undefined): boolean {
     if (!term) return false;
     return (
       term.hasDigit ||
       signKeys.includes(term.key) ||
-      getNumberWord(term.key, language) !== undefined
+      getFinalNumberWord(term.key, language) !== undefined
     );
   }
 
   /** Whether the unmatched heard words from `start` to `end` change the value of `phrase`. */
-  function changesValue(start: number, end: number, phrase: IndexRange): boolean {
+  function changesValue(start: number, end: number, phrase: NumberPhrase): boolean {
     const terms = heard.terms.slice(Math.max(start, phrase.start), Math.min(end, phrase.end));
     const isRepeatedAt = (index: number) =>
       terms.every(({ key }, offset) => key === heard.terms[index + offset]?.key);
-    const isRestart = isRepeatedAt(end) || isRepeatedAt(start - terms.length);
+    const isRestart =
+      isRepeatedAt(end) || (start - terms.length === phrase.start && isRepeatedAt(phrase.start));
     return terms.some(isNumeric) && !isRestart;
   }
 
-  function isPartial(match: Span, index: number, phrase: IndexRange): boolean {
+  function isPartial(match: Span, index: number, phrase: NumberPhrase): boolean {
+    if (phrase.isDigitSequence && !text.terms[match.textStart]?.hasDigit) return false;
     const before = getGap(whole, matches[index - 1], match);
     const after = getGap(whole, match, matches[index + 1]);
     const isReplacedBefore =

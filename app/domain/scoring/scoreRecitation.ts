@@ -29,7 +29,7 @@ export function scoreRecitation({
 }: Passage & { transcript: string }): RecitationScore {
   const heardWords = splitWords(transcript);
   const { text, buildLattice } = createTextLattice(passage);
-  const pair = { text, heard: buildLattice(heardWords) };
+  const pair = { text, heard: buildLattice(heardWords), comparisonCount: 0 };
   const whole = getWholeSpan(pair);
   const numberPhrases = findNumberPhrases(pair.heard);
 

@@ -1,4 +1,4 @@
-import type { LatticePair, Span } from '../spokenForms/findMatches';
+import type { LatticePair, Span } from '../spokenForms/types';
 import { sumBy } from '../sumBy';
 
 export function getWholeSpan({ text, heard }: LatticePair): Span {
@@ -15,12 +15,6 @@ export function getHeardLength({ heardStart, heardEnd }: Span): number {
 
 export function countTextWords(matches: readonly Span[]): number {
   return sumBy(matches, getTextLength);
-}
-
-/** Whether `next` starts where `previous` ends, in both the text and the transcript. */
-export function isAdjacent(previous: Span | undefined, next: Span | undefined): boolean {
-  if (!previous || !next) return false;
-  return previous.textEnd === next.textStart && previous.heardEnd === next.heardStart;
 }
 
 /** Returns the part of `window` between two matches. A missing match stands for its edge. */

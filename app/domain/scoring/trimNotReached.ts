@@ -1,6 +1,6 @@
 import { alignGreedily, MIN_RUN_LENGTH } from './alignGreedily';
 import { countTextWords, getGap, getTextLength, getWholeSpan } from './spans';
-import type { LatticePair, Span } from '../spokenForms/findMatches';
+import type { LatticePair, Span } from '../spokenForms/types';
 
 /** About one line. A shorter remainder is shown as ordinary misses. */
 const MIN_NOT_REACHED_WORD_COUNT = 12;

@@ -7,24 +7,26 @@ import { splitWords } from '../text/splitWords';
 import { MAX_RULE_INPUT_LENGTH, readInContext } from './rules/readInContext';
 import { readRomanNumeral } from './rules/readNumeral';
 import { readWord } from './rules/readWord';
+import type { Lattice, Readings } from './types';
 
-/** A word lattice: a sequence of words with every way to read them aloud. */
-export interface Lattice {
-  language: Language;
-  terms: readonly Term[];
-  /** Returns the readings that start at the word `index`. They are built on first use. */
-  getReadings: (index: number) => readonly ReadingNode[];
+function createReadings(allNodes: readonly ReadingNode[]): Readings {
+  // A reading without letters would let a word match silence.
+  const nodes = allNodes.filter((node) => node.letters !== null);
+  const initialBits = nodes.reduce(
+    (bits, { letters }) => bits | (1 << (letters.charCodeAt(0) % 32)),
+    0,
+  );
+  return { nodes, initialBits };
 }
 
-function readTerm({ written, key, hasDigit }: Term, language: Language): readonly ReadingNode[] {
-  if (written.length > MAX_RULE_INPUT_LENGTH) return buildNodes(literal(key), 1);
+function readTerm({ written, key, hasDigit }: Term, language: Language): Readings {
+  if (written.length > MAX_RULE_INPUT_LENGTH) return createReadings(buildNodes(literal(key), 1));
   const pattern = choice(
-    literal(key),
+    hasDigit ? literal(key) : null,
     readWord(normalizeNotation(written, language.locale), language),
     hasDigit || written === 'I' ? null : readRomanNumeral(written, language),
   );
-  // A reading without letters would let the word match silence.
-  return buildNodes(pattern, 1).filter((node) => node.letters !== null);
+  return createReadings(buildNodes(pattern, 1));
 }
 
 /** Returns a function that builds lattices. It prepares each distinct word only once. */
@@ -49,12 +51,17 @@ export function createLatticeBuilder(language: Language) {
   ): Lattice => {
     const terms = words.map(getTerm);
     const acceptedNodes = readAcceptedSpellings(acceptedSpellings);
-    const readings = new Array<readonly ReadingNode[] | undefined>(terms.length);
+    const readings = new Array<Readings | undefined>(terms.length);
     const buildReadings = (index: number) => {
       const term = terms[index];
-      if (!term) return [];
-      const contextNodes = readInContext(terms, index, language);
-      return getTermReadings(term).concat(contextNodes, acceptedNodes.get(term.key) ?? []);
+      if (!term) return createReadings([]);
+      const termReadings = getTermReadings(term);
+      const addedNodes = readInContext(terms, index, language).concat(
+        acceptedNodes.get(term.key) ?? [],
+      );
+      return addedNodes.length === 0
+        ? termReadings
+        : createReadings(termReadings.nodes.concat(addedNodes));
     };
     return { language, terms, getReadings: (index) => (readings[index] ??= buildReadings(index)) };
   };

@@ -1,100 +1,50 @@
-import type { Lattice } from './createLatticeBuilder';
-import { isHesitation } from './isHesitation';
+import { intersectReadings } from './intersectReadings';
 import { isWithinOneLetter } from './isWithinOneLetter';
-import type { LetterNode, ReadingNode } from './pattern';
+import type { LatticePair, Span } from './types';
 
-/** The two word sequences that are compared. */
-export interface LatticePair {
-  text: Lattice;
-  heard: Lattice;
+/** Only contrived input reaches this limit. After it, only equal spellings match. */
+const MAX_COMPARISON_COUNT = 3_000_000;
+
+const CURRENCY_SIGN = /(?!¢)\p{Sc}/u;
+const TWO_DIGITS = /^\d\d$/;
+const TWO_SEPARATE_NUMBERS = /^\d+[-:/]0?[1-9]$/;
+
+/** Whether two keys write different values although they share a reading: `2-1` and `21`. */
+function writeDifferentValues(key: string, otherKey: string): boolean {
+  const sign = CURRENCY_SIGN.exec(key)?.[0];
+  const otherSign = CURRENCY_SIGN.exec(otherKey)?.[0];
+  if (sign && otherSign) return sign !== otherSign;
+  const keys = [key, otherKey];
+  return [TWO_DIGITS, TWO_SEPARATE_NUMBERS].every((pattern) =>
+    keys.some((text) => pattern.test(text)),
+  );
 }
-
-/** A half-open range of text words paired with a half-open range of heard words. */
-export interface Span {
-  textStart: number;
-  textEnd: number;
-  heardStart: number;
-  heardEnd: number;
-}
-
-/** Bounds one search. A 15-digit number takes under 100 steps. */
-const MAX_STEP_COUNT = 400;
 
 function compareEnds(left: Span, right: Span): number {
   return left.textEnd - right.textEnd || left.heardEnd - right.heardEnd;
 }
 
-function skipLetters({ letters, next }: LetterNode, count: number): readonly ReadingNode[] {
-  return count === letters.length ? next : [{ letters: letters.slice(count), next }];
-}
-
 /**
- * Returns the spans that start at the given words and are the same when spoken, shortest first.
- *
- * This is the whole mechanism of spoken-form equivalence. The rules give each word of both sides
- * its readings, as folded letters without spaces: `$2.5M` reads "twopointfivemilliondollars" among
- * others, and `two` reads "two". The search follows one reading of each side for as long as their
- * letters agree. When only one side's reading ends, that side continues with its next word. When
- * both end together, the words that each side has passed are a match.
- *
- * Both sides have the same rules and spaces are ignored, so the search covers either direction, two
- * written forms, and joined or split compounds.
+ * Returns the matches that start at the given words, shortest first: words that are the same when
+ * spoken (see `intersectReadings`), or else one word within the one-letter tolerance.
  */
-export function findMatches(
-  { text, heard }: LatticePair,
-  textStart: number,
-  heardStart: number,
-): Span[] {
-  const matches: Span[] = [];
-  let stepCount = 0;
-
-  function search(
-    textNodes: readonly ReadingNode[],
-    textIndex: number,
-    heardNodes: readonly ReadingNode[],
-    heardIndex: number,
-  ): void {
-    stepCount += 1;
-    if (stepCount > MAX_STEP_COUNT) return;
-    for (const textNode of textNodes) {
-      for (const heardNode of heardNodes) {
-        if (textNode.letters === null) {
-          const textEnd = textIndex + textNode.wordCount;
-          if (heardNode.letters === null) {
-            const heardEnd = heardIndex + heardNode.wordCount;
-            matches.push({ textStart, textEnd, heardStart, heardEnd });
-          } else {
-            search(text.getReadings(textEnd), textEnd, [heardNode], heardIndex);
-          }
-        } else if (heardNode.letters === null) {
-          // A hesitation may interrupt a reading: "twenty um five".
-          let nextIndex = heardIndex + heardNode.wordCount - 1;
-          do {
-            nextIndex += 1;
-            search([textNode], textIndex, heard.getReadings(nextIndex), nextIndex);
-          } while (isHesitation(heard.terms[nextIndex]?.written ?? ''));
-        } else if (
-          textNode.letters.startsWith(heardNode.letters) ||
-          heardNode.letters.startsWith(textNode.letters)
-        ) {
-          const count = Math.min(textNode.letters.length, heardNode.letters.length);
-          search(
-            skipLetters(textNode, count),
-            textIndex,
-            skipLetters(heardNode, count),
-            heardIndex,
-          );
-        }
-      }
-    }
-  }
-
+export function findMatches(pair: LatticePair, textStart: number, heardStart: number): Span[] {
+  const { text, heard } = pair;
   const textTerm = text.terms[textStart];
   const heardTerm = heard.terms[heardStart];
-  if (!textTerm || !heardTerm) return matches;
-  search(text.getReadings(textStart), textStart, heard.getReadings(heardStart), heardStart);
-  if (matches.length === 0 && isWithinOneLetter(textTerm, heardTerm, text.language)) {
-    matches.push({ textStart, textEnd: textStart + 1, heardStart, heardEnd: heardStart + 1 });
+  if (!textTerm || !heardTerm) return [];
+
+  const sharedInitials =
+    text.getReadings(textStart).initialBits & heard.getReadings(heardStart).initialBits;
+  if (sharedInitials !== 0 && pair.comparisonCount < MAX_COMPARISON_COUNT) {
+    const spans = intersectReadings(pair, textStart, heardStart);
+    if (spans.length > 0) {
+      return textTerm.hasDigit && writeDifferentValues(textTerm.key, heardTerm.key)
+        ? []
+        : spans.sort(compareEnds);
+    }
   }
-  return matches.length > 1 ? matches.sort(compareEnds) : matches;
+  if (textTerm.key !== heardTerm.key && !isWithinOneLetter(textTerm, heardTerm, text.language))
+    return [];
+  return [{ textStart, textEnd: textStart + 1, heardStart, heardEnd: heardStart + 1 }];
 }

@@ -1,7 +1,8 @@
 import type { Language } from './createLanguage';
-import type { Lattice } from './createLatticeBuilder';
 import type { Term } from './createTerm';
-import { getNumberWord, listReadings, type NumberWord } from './numberWords';
+import { memoize } from './memoize';
+import { getFinalNumberWord, listReadings, type NumberWord } from './numberWords';
+import type { Lattice } from './types';
 import type { IndexRange } from '../text/types';
 
 /** A word that can stand between two parts of one number. */
@@ -10,6 +11,11 @@ type Link = 'decimalPoint' | 'conjunction' | 'unit';
 /** The length of "dollars and" and of "and a". */
 const MAX_LINK_COUNT = 2;
 
+export interface NumberPhrase extends IndexRange {
+  /** Whether every word is a single digit, so that the speaker may only be counting. */
+  isDigitSequence: boolean;
+}
+
 interface NumberPart extends NumberWord {
   /** The term's digits, or null when it is spelled out. */
   digits: string | null;
@@ -17,18 +23,22 @@ interface NumberPart extends NumberWord {
 
 function getNumberPart({ key, hasDigit }: Term, language: Language): NumberPart | null {
   if (hasDigit) return { value: NaN, isOrdinal: false, digits: key };
-  const numberWord = getNumberWord(key, language);
+  const numberWord = getFinalNumberWord(key, language);
   return numberWord ? { ...numberWord, digits: null } : null;
 }
 
+function isDigitWord({ value, isOrdinal }: NumberPart): boolean {
+  return value < 10 && !isOrdinal;
+}
+
 function listLinks(language: Language): ReadonlyMap<string, Link> {
-  const { decimalPoint, conjunction, article, currencies, units } = language.table;
+  const { decimalPoint, conjunction, article, currencies, units, time } = language.table;
   const toEntries = (link: Link, templates: (string | undefined)[]) =>
     templates.flatMap((template) =>
       listReadings(template, language).map((key) => [key, link] as const),
     );
   return new Map([
-    ...toEntries('unit', [...(currencies?.values() ?? []), units?.get('h')]),
+    ...toEntries('unit', [...(currencies?.values() ?? []), units?.get('h'), time?.offsetLinks]),
     ...toEntries('conjunction', [conjunction, article]),
     ...toEntries('decimalPoint', [decimalPoint]),
   ]);
@@ -43,9 +53,11 @@ function isContinuation(left: NumberPart, links: readonly Link[], right: NumberP
   const isRound = left.value >= 10 && left.value % 10 === 0;
   const isSmallerPart = isRound && String(right.value).length < String(left.value).length;
   if (left.isOrdinal) return isSmallerPart && right.isOrdinal;
-  // A denominator: two thirds, two and a half.
-  if (isSmallerPart || right.isOrdinal) return true;
+  if (isSmallerPart) return true;
+  // A denominator: two thirds, 2 and a half.
+  if (right.isOrdinal) return right.value > 1 && (left.digits === null || links.length > 0);
   if (links.length > 0) return false;
+
   // A scale or the second half of a year or time, but not counting: two hundred, eight forty.
   return (
     right.value >= 100 ||
@@ -54,22 +66,37 @@ function isContinuation(left: NumberPart, links: readonly Link[], right: NumberP
 }
 
 /** Returns the ranges of words that each say one number: "minus two point five", "$2 million". */
-export function findNumberPhrases({ terms, language }: Lattice): IndexRange[] {
+export function findNumberPhrases({ terms, language }: Lattice): NumberPhrase[] {
+  const getPart = memoize((term: Term) => getNumberPart(term, language));
   const linksByKey = listLinks(language);
   const minusKeys = listReadings(language.table.minus, language);
-  const phrases: IndexRange[] = [];
+  const phrases: NumberPhrase[] = [];
   let previousPart: NumberPart | null = null;
   let links: Link[] = [];
+  let hasDecimalPoint = false;
 
   for (const [index, term] of terms.entries()) {
-    const part = getNumberPart(term, language);
+    const part = getPart(term);
     if (part) {
       const phrase = phrases.at(-1);
-      if (phrase && previousPart && isContinuation(previousPart, links, part)) {
+      const isNextDigit = isDigitWord(part) && links.length === 0;
+      const takesDigits = hasDecimalPoint || phrase?.isDigitSequence === true;
+      if (
+        phrase &&
+        previousPart &&
+        ((takesDigits && isNextDigit) || isContinuation(previousPart, links, part))
+      ) {
         phrase.end = index + 1;
+        phrase.isDigitSequence &&= isNextDigit;
+        hasDecimalPoint ||= links.includes('decimalPoint');
       } else {
+        hasDecimalPoint = false;
         const isNegative = minusKeys.includes(terms[index - 1]?.key ?? '');
-        phrases.push({ start: isNegative ? index - 1 : index, end: index + 1 });
+        phrases.push({
+          start: isNegative ? index - 1 : index,
+          end: index + 1,
+          isDigitSequence: isDigitWord(part) && !isNegative,
+        });
       }
       previousPart = part;
       links = [];

@@ -28,9 +28,24 @@ export function listReadings(template: Template | undefined, language: Language)
   return listPaths(buildNodes(language.read(template), 1));
 }
 
+/**
+ * Finds the scale words of a language without a table of them, as the ends of 1, 2 and 5 times each
+ * power of ten. The smallest exponent is last, so it is the one that a repeated word keeps.
+ */
+function deriveScales(spellCardinal: (value: number) => Template): (readonly [number, Template])[] {
+  return [9, 8, 7, 6, 5, 4, 3, 2].flatMap((exponent) =>
+    [1, 2, 5].map((factor) => {
+      const words = spellCardinal(factor * 10 ** exponent)
+        .replace(spellCardinal(factor), '')
+        .trim();
+      return [exponent, words.slice(words.lastIndexOf(' ') + 1)] as const;
+    }),
+  );
+}
+
 const getVocabulary = memoize((locale: string) => {
   const language = createLanguage(locale);
-  const { spellCardinal, spellOrdinal, scales = {}, denominators = {} } = language.table;
+  const { spellCardinal, spellOrdinal, scales, denominators = {} } = language.table;
   const vocabulary = new Map<string, NumberWord>();
   const addWords = (template: Template | undefined, value: number, isOrdinal: boolean) => {
     for (const key of listReadings(template, language)) vocabulary.set(key, { value, isOrdinal });
@@ -41,7 +56,9 @@ const getVocabulary = memoize((locale: string) => {
     // Only the first option for zero is always a number: "oh" is usually an interjection.
     addWords(value === 0 ? spellCardinal(0).split('|')[0] : spellCardinal(value), value, false);
   }
-  for (const [exponent, template] of Object.entries(scales)) {
+  for (const [exponent, template] of scales
+    ? Object.entries(scales)
+    : deriveScales(spellCardinal)) {
     addWords(template, 10 ** Number(exponent), false);
   }
   return vocabulary;
@@ -60,4 +77,18 @@ export function findNumberWordAt(key: string, offset: number, { locale }: Langua
     if (numberWord) return { ...numberWord, end };
   }
   return null;
+}
+
+/** Returns the last part of `key` when it starts and ends with a number word: "hunderteins". */
+export function getFinalNumberWord(key: string, language: Language): NumberWord | undefined {
+  if (findNumberWordAt(key, 0, language) === null) return undefined;
+  for (
+    let offset = Math.max(0, key.length - MAX_NUMBER_WORD_LENGTH);
+    offset < key.length;
+    offset += 1
+  ) {
+    const numberWord = getNumberWord(key.slice(offset), language);
+    if (numberWord) return numberWord;
+  }
+  return undefined;
 }

@@ -1,7 +1,7 @@
 import { createRunFinder, type Position } from './createRunFinder';
 import { createWordBuffer, type TranscriptUpdate } from './createWordBuffer';
 import { createTextLattice, type Passage } from '../scoring/createTextLattice';
-import type { Span } from '../spokenForms/findMatches';
+import type { Span } from '../spokenForms/types';
 import { listIndexes } from '../text/ranges';
 
 /** The latest words of an open segment, which the recognizer may still revise. */

@@ -1,7 +1,6 @@
 import { followRun } from '../scoring/alignGreedily';
 import { findLowerBound, indexOccurrences } from '../scoring/occurrences';
-import type { Lattice } from '../spokenForms/createLatticeBuilder';
-import type { Span } from '../spokenForms/findMatches';
+import type { Lattice, Span } from '../spokenForms/types';
 import { sumBy } from '../sumBy';
 import { isContentWord } from '../text/isContentWord';
 import { listIndexes } from '../text/ranges';
@@ -61,7 +60,7 @@ export function createRunFinder(text: Lattice) {
   }
 
   return (heard: Lattice, heardStart: number, position: Position): Span[] => {
-    const pair = { text, heard };
+    const pair = { text, heard, comparisonCount: 0 };
     const heardSkip = heardStart - position.heardEnd;
     const heardEnd = heardStart + MAX_RUN_WORD_COUNT;
     let bestRun: Span[] = [];

@@ -49,7 +49,7 @@ export function createWordBuffer(): WordBuffer {
     update: ({ transcript, isFinal }) => {
       openOffset = translateOffset(openTranscript, openOffset, transcript);
       // A transcript that ends before the buffered words is a new segment without a final update.
-      if (transcript.length < openOffset) closeSegment();
+      if (transcript.length <= openOffset) closeSegment();
       openTranscript = transcript;
       openWords = splitWords(transcript.slice(openOffset));
       if (isFinal) closeSegment();

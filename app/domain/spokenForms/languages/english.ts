@@ -14,14 +14,14 @@ export const ENGLISH: LanguageTable = {
   spellCardinal: (value) => addVariants(toCardinal(value)),
   spellOrdinal: (value) => addVariants(toOrdinal(value)),
   spellDecade: (value) => `${toCardinal(value).replace(/y$/, 'ie')}s`,
-  ordinalSuffix: /^(st|nd|rd|th)$/,
+  ordinalSuffix: /^(st|nd|rd|th)s?$/,
   hasDecimalComma: false,
   decimalPoint: 'point|dot',
   minus: 'minus|negative',
   conjunction: 'and',
   article: 'a|an',
   regnalArticle: 'the',
-  rangeLink: 'to|through|till|until|and',
+  rangeLink: 'to|through|till|until|and|or',
   hundreds: '{high} {paddedLow}, {high} hundred {andLow}',
   digitRepeats: { 2: 'double', 3: 'triple' },
   scales: { 3: 'thousand', 6: 'million', 9: 'billion', 12: 'trillion' },
@@ -36,7 +36,7 @@ export const ENGLISH: LanguageTable = {
     peso = peso s?; franc = swiss? franc s?; lira = lira|liras|lire; bitcoin = bitcoin s?`),
   subunits: createTemplateMap('default = cent s?; pound = pence|penny|p; rupee = paise|paisa'),
   metricPrefixes: createTemplateMap(`
-    t = tera; g = giga; k = kilo; c = centi; m = milli|mega; μ = micro; n = nano`),
+    t = tera; g = giga; k = kilo; d = deci; c =  centi; m = milli|mega; μ = micro; n = nano`),
   metricUnits: createTemplateMap(`
     m = meter s?; g = gram s?; l = liter s?; s = second s?; w = watt s?; wh = watt-hour s?
     v = volt s?; hz = hertz; b = byte|bit s?; bps = bit|byte s? per-second; j = joule s?
@@ -51,6 +51,7 @@ export const ENGLISH: LanguageTable = {
     cc = cubic-centimeter s?; hp = horsepower; db = decibel s?; mah = milliamp-hour s?
     mph = mile s? per|an hour; kph = kilometer s? per|an hour; mpg = mile s? per-gallon
     rpm = revolution s? per-minute; fps = frame s? per-second; sqft = square foot|feet
+    mcg = microgram s?; ma = milliamp s?; ω = ohm s?; psi = pound s? per-square-inch
     sec = second s?; secs = seconds; min = minute s?; mins = minutes; h = hour s?; hr = hour s?
     hrs = hours; d = day s?; wk = week s?; mo = month s?; yr = year s?; yrs = years`),
   unitPowers: { 2: 'square {unit}, {unit} squared', 3: 'cubic {unit}, {unit} cubed' },
@@ -65,8 +66,10 @@ export const ENGLISH: LanguageTable = {
       30: 'half past {hour}',
       45: 'a? quarter to|till|of {nextHour}',
     },
-    am: 'am|in-the-morning|at-night',
-    pm: 'pm|in-the-afternoon|in-the-evening|at-night',
+    offsetLinks: 'past|to',
+    am: 'am|in-the-morning',
+    pm: 'pm|in-the-afternoon|in-the-evening',
+    night: 'at-night',
     noon: 'twelve? noon|midday',
     midnight: 'twelve? midnight',
   },
@@ -91,6 +94,8 @@ export const ENGLISH: LanguageTable = {
     sept = september; oct = october; nov = november; dec = december; ok = okay; alright = all-right
     q1 = the? first-quarter of?; q2 = the? second-quarter of?; q3 = the? third-quarter of?
     q4 = the? fourth-quarter of?; h1 = the? first-half of?; h2 = the? second-half of?
+    1q = the? first-quarter of?; 2q = the? second-quarter of?; 3q = the? third-quarter of?
+    4q = the? fourth-quarter of?; 9/11 = nine-eleven
     fy = fiscal year?; th = the; thro = through; tho = though; altho = although; til = till`),
   numberLabels: createTemplateMap('no = number; nos = numbers; c = circa; art = article'),
   respell: respellEnglish,

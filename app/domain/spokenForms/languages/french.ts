@@ -18,7 +18,9 @@ function addVariants(standardWords: string, belgianWords: string): Template {
 export const FRENCH: LanguageTable = {
   spellCardinal: (value) => addVariants(toCardinal(value), toBelgianCardinal(value)),
   spellOrdinal: (value) =>
-    `${addVariants(toOrdinal(value), toBelgianOrdinal(value))} s?`
+    addVariants(toOrdinal(value), toBelgianOrdinal(value))
+      .replace(/^un\|une /, '')
+      .replace(/(?=, )|$/g, ' s?')
       .replace(/^premier/, 'premier|première')
       .replace(/^deuxième/, 'deuxième|second|seconde'),
   ordinalSuffix: /^(°|(e|i?eme|me|er|e?re|n?de?)s?)$/,
@@ -38,9 +40,11 @@ export const FRENCH: LanguageTable = {
     pound = livre s? sterling?; yen = yen|yuan s?; rupee = roupie s?; won = won s?
     ruble = rouble s?; real = réal|réaux; peso = peso s?; franc = franc s? suisse|suisses?
     lira = lire|livre s?; bitcoin = bitcoin s?`),
-  subunits: createTemplateMap('default = centime s?; pound = penny|pence'),
+  subunits: createTemplateMap(
+    'default = centime s?; dollar = centime|cent|sou s?; pound = penny|pence',
+  ),
   metricPrefixes: createTemplateMap(`
-    t = téra; g = giga; k = kilo; c = centi; m = milli|méga; μ = micro; n = nano`),
+    t = téra; g = giga; k = kilo; d = déci; c =  centi; m = milli|méga; μ = micro; n = nano`),
   metricUnits: createTemplateMap(`
     m = mètre s?; g = gramme s?; l = litre s?; s = seconde s?; w = watt s?; wh = watt s? heure s?
     v = volt s?; hz = hertz; o = octet s?; b = bit s?`),
@@ -61,8 +65,10 @@ export const FRENCH: LanguageTable = {
       30: '{hour} heure|heures? et demi e?',
       45: '{nextHour} heure|heures? moins le|un? quart, {hour} heure|heures? trois-quarts',
     },
+    offsetLinks: 'moins|le',
     am: 'du-matin',
     pm: 'de-laprès-midi|du-soir',
+    night: 'de-la-nuit',
     noon: 'midi',
     midnight: 'minuit',
   },
@@ -75,6 +81,7 @@ export const FRENCH: LanguageTable = {
     mmes = mesdames; mlle = mademoiselle; mlles = mesdemoiselles; dr = docteur; drs = docteurs
     dre = docteure; pr = professeur; me = maître; mgr = monseigneur; st = saint; ste = sainte
     av = avenue|avant; apr = après; jc = jésus-christ; bd = boulevard; cie = compagnie
-    etc = et cetera|caetera; pex = par-exemple; cad = cest-à-dire; env = environ; p = page`),
+    etc = et cetera|caetera; pex = par-exemple; cad = cest-à-dire; env = environ; p = page
+    dres = docteures; prs = professeurs; sts = saints; stes = saintes`),
   numberLabels: createTemplateMap('no = numéro; n° = numéro; art = article; chap = chapitre'),
 };

@@ -8,7 +8,8 @@ function addVariants(words: string): Template {
     .replace(/ein(?=hundert|tausend)/g, 'ein? ')
     .replace(/eins$/, 'ein s|e|er|em|en|es?')
     .replaceAll('eins', 'ein s? ')
-    .replace(/^zwei$/, 'zwei|zwo');
+    .replaceAll('zwei', ' zwei|zwo ')
+    .replace('siebte', 'sieb en? te');
 }
 
 export const GERMAN: LanguageTable = {
@@ -33,7 +34,7 @@ export const GERMAN: LanguageTable = {
     franc = schweizer? franken; lira = lira|lire; bitcoin = bitcoin s?`),
   subunits: createTemplateMap('default = cent s?; pound = penny|pence; franc = rappen'),
   metricPrefixes: createTemplateMap(`
-    t = tera; g = giga; k = kilo; c = zenti; m = milli|mega; μ = mikro; n = nano`),
+    t = tera; g = giga; k = kilo; d = dezi; c =  zenti; m = milli|mega; μ = mikro; n = nano`),
   metricUnits: createTemplateMap(`
     m = meter n?; g = gramm; l = liter n?; s = sekunde n?; w = watt; wh = wattstunde n?; v = volt
     hz = hertz; b = byte|bit s?; j = joule; cal = kalorie n?`),
@@ -58,8 +59,10 @@ export const GERMAN: LanguageTable = {
       40: 'zehn-nach-halb {nextHour}',
       45: 'viertel-vor|dreiviertel {nextHour}',
     },
-    am: 'morgens|früh|vormittags|nachts',
-    pm: 'mittags|nachmittags|abends|nachts',
+    offsetLinks: 'nach|vor',
+    am: 'morgens|früh|vormittags',
+    pm: 'mittags|nachmittags|abends',
+    night: 'nachts',
     noon: 'mittag',
     midnight: 'mitternacht',
   },

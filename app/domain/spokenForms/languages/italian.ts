@@ -1,6 +1,15 @@
 import { toCardinal, toOrdinal } from 'n2words/it-IT';
 
-import { createTemplateMap, type LanguageTable } from './types';
+import { createTemplateMap, type LanguageTable, type Template } from './types';
+
+/** 101st to 110th also have a form that keeps the short ordinal: "centodecimo". */
+function spellOrdinal(value: number): Template {
+  const remainder = value % 100;
+  const spellings = [toOrdinal(value).replace(/^un /, '').replace('centoun', 'cent o? un')];
+  if (value > 100 && remainder >= 1 && remainder <= 10)
+    spellings.push(toCardinal(value - remainder) + toOrdinal(remainder));
+  return spellings.map((spelling) => spelling.replace(/o$/, ' o|a|i|e')).join(', ');
+}
 
 export const ITALIAN: LanguageTable = {
   spellCardinal: (value) =>
@@ -8,8 +17,9 @@ export const ITALIAN: LanguageTable = {
       .replaceAll(' e ', ' ')
       .replace(/cento?(?=ott|un)/g, 'cent o|oe? ')
       .replace(/(cento|mille|mila|ilion[ei]|iliard[oi])(?=.)/g, '$1 e? ')
+      .replace(/(vent|trent|ant)(?=uno|otto)/g, '$1 i|a? ')
       .replaceAll('uno', 'un o|a? '),
-  spellOrdinal: (value) => toOrdinal(value).replace(/^un /, '').replace(/o$/, ' o|a|i|e'),
+  spellOrdinal,
   ordinalSuffix: /^(°|(esim|m)?[oaie])$/,
   hasDecimalComma: true,
   decimalPoint: 'virgola|punto',
@@ -27,7 +37,7 @@ export const ITALIAN: LanguageTable = {
     lira = lir a|e; bitcoin = bitcoin`),
   subunits: createTemplateMap('default = centesim o|i, cent; pound = penny|pence'),
   metricPrefixes: createTemplateMap(`
-    t = tera; g = giga; k = chilo|kilo; c = centi; m = milli|mega; μ = micro; n = nano`),
+    t = tera; g = giga; k = chilo|kilo; d = deci; c =  centi; m = milli|mega; μ = micro; n = nano`),
   metricUnits: createTemplateMap(`
     m = metr o|i; g = gramm o|i; l = litr o|i; s = second o|i; w = watt; wh = wattor a|e; v = volt
     hz = hertz; b = byte|bit`),
@@ -47,8 +57,10 @@ export const ITALIAN: LanguageTable = {
       30: '{hour} e mezz a|o',
       45: '{nextHour} meno un? quarto, {hour} e tre-quarti',
     },
-    am: 'di|del|della mattina|mattino|notte',
-    pm: 'di|del|della pomeriggio|sera|notte',
+    offsetLinks: 'meno',
+    am: 'di|del|della mattina|mattino',
+    pm: 'di|del|della pomeriggio|sera',
+    night: 'di|della notte',
     noon: 'mezzogiorno',
     midnight: 'mezzanotte',
   },

@@ -28,7 +28,11 @@ function spellShortScale(value: number): Template {
 export const PORTUGUESE: LanguageTable = {
   spellCardinal: (value) =>
     value < BILLION ? spellLongScale(value) : `${spellLongScale(value)}, ${spellShortScale(value)}`,
-  spellOrdinal: (value) => toOrdinal(value).replace(/o(?= |$)/g, ' o|a|os|as'),
+  spellOrdinal: (value) =>
+    toOrdinal(value)
+      .replace('tricent', 'tri|tre cent')
+      .replace('septua', 'se p? tua')
+      .replace(/o(?= |$)/g, ' o|a|os|as'),
   ordinalSuffix: /^(°|[oa]s?)$/,
   hasDecimalComma: true,
   decimalPoint: 'vírgula|ponto',
@@ -36,7 +40,13 @@ export const PORTUGUESE: LanguageTable = {
   conjunction: 'e',
   rangeLink: 'a|até|e',
   unitLink: 'de',
-  scales: { 3: 'mil', 6: 'milh ão|ões', 9: 'bilh ão|ões, mil-milhões', 12: 'trilh|bili ão|ões' },
+  scales: {
+    2: 'cento',
+    3: 'mil',
+    6: 'milh ão|ões',
+    9: 'bilh ão|ões, mil-milhões',
+    12: 'trilh|bili ão|ões',
+  },
   fraction: '{numerator} {ordinal}, {numerator} {cardinal} avos, {numerator} sobre|em {cardinal}',
   denominators: { 2: 'meio|meia s?', 3: 'terço s?' },
   priceWithoutCurrency: '{amount} e {cents}',
@@ -46,7 +56,7 @@ export const PORTUGUESE: LanguageTable = {
     peso = peso s?; franc = franco s?; lira = lira s?; bitcoin = bitcoin s?`),
   subunits: createTemplateMap('default = centavo|cêntimo s?; pound = pêni|pence'),
   metricPrefixes: createTemplateMap(`
-    t = tera; g = giga; k = quilo|kilo; c = centi; m = mili|mega; μ = micro; n = nano`),
+    t = tera; g = giga; k = quilo|kilo; d = deci; c =  centi; m = mili|mega; μ = micro; n = nano`),
   metricUnits: createTemplateMap(`
     m = metro s?; g = grama s?; l = litro s?; s = s? segundo s?; w = watt s?; wh = watt s? hora s?
     v = volt s?; hz = hertz; b = byte|bit s?`),
@@ -66,8 +76,10 @@ export const PORTUGUESE: LanguageTable = {
       30: '{hour} hora|horas? e meia',
       45: 'um-quarto para|pra|pras|pro a|as|o? {nextHour}',
     },
+    offsetLinks: 'para|pras',
     am: 'da manhã|madrugada',
-    pm: 'da tarde|noite',
+    pm: 'da tarde',
+    night: 'da-noite',
     noon: 'meio-dia',
     midnight: 'meia-noite',
   },

@@ -1,18 +1,29 @@
 import { toCardinal, toOrdinal } from 'n2words/es-ES';
 
-import { createTemplateMap, type LanguageTable } from './types';
+import { createTemplateMap, type LanguageTable, type Template } from './types';
+
+/** n2words has nonstandard stems for these hundreds. */
+const ORDINAL_STEMS = createTemplateMap(`
+  cuadricent = cuadringent; quincent = quingent; septicent = septingent; octicent = octingent
+  nonicent = noningent`);
+
+/** Adds the genders, the plurals and the short forms: "primer", "undécima", "decimoctavo". */
+function spellOrdinal(value: number): Template {
+  const isWholeThousands = value > 1000 && value < 1e6 && value % 1000 === 0;
+  return (isWholeThousands ? `${toCardinal(value).replaceAll(' ', '')}ésimo` : toOrdinal(value))
+    .replace(/[a-z]+cent/, (stem) => ORDINAL_STEMS.get(stem) ?? stem)
+    .replace(/^décimo primero$/, '$&, undécimo')
+    .replace(/^décimo segundo$/, '$&, duodécimo')
+    .replace(/(?<=primer|tercer)o\b|o(?= octavo)/g, ' o|a|os|as?')
+    .replace(/o(?=[ ,]|$)/g, ' o|a|os|as');
+}
 
 export const SPANISH: LanguageTable = {
   spellCardinal: (value) =>
     toCardinal(value)
       .replace(/(\S*)uno\b/g, '$1uno|$1un|$1una')
       .replaceAll('ientos', 'ient os|as'),
-  spellOrdinal: (value) =>
-    toOrdinal(value)
-      .replace(/^décimo primero$/, '$&, undécimo')
-      .replace(/^décimo segundo$/, '$&, duodécimo')
-      .replace(/(?<=primer|tercer)o\b|o(?= octavo)/g, ' o|a|os|as?')
-      .replace(/o(?=[ ,]|$)/g, ' o|a|os|as'),
+  spellOrdinal,
   ordinalSuffix: /^(°|er|(er|[rdtmvn])?[oa]s?)$/,
   hasDecimalComma: true,
   decimalPoint: 'coma|punto|con',
@@ -21,6 +32,7 @@ export const SPANISH: LanguageTable = {
   rangeLink: 'a|al|hasta|y',
   unitLink: 'de',
   scales: {
+    2: 'ciento',
     3: 'mil',
     6: 'millón|millones',
     9: 'mil-millones|millardo|millardos',
@@ -38,7 +50,7 @@ export const SPANISH: LanguageTable = {
     lira = lira s?; bitcoin = bitcoin s|es?`),
   subunits: createTemplateMap('default = centavo|céntimo s?; pound = penique s?'),
   metricPrefixes: createTemplateMap(`
-    t = tera; g = giga; k = kilo; c = centi; m = mili|mega; μ = micro; n = nano`),
+    t = tera; g = giga; k = kilo; d = deci; c =  centi; m = mili|mega; μ = micro; n = nano`),
   metricUnits: createTemplateMap(`
     m = metro s?; g = gramo s?; l = litro s?; s = segundo s?; w = vatio|watt s?
     wh = vatio s? por? hora; v = voltio s?; hz = hercio s?; b = byte|bit s?`),
@@ -60,8 +72,10 @@ export const SPANISH: LanguageTable = {
       30: '{hour} y media',
       45: '{nextHour} menos cuarto, un? cuarto para la|las {nextHour}',
     },
-    am: 'am|de-la-mañana|de-la-madrugada|de-la-noche',
-    pm: 'pm|del-mediodía|de-la-tarde|de-la-noche',
+    offsetLinks: 'menos',
+    am: 'am|a-eme|de-la-mañana|de-la-madrugada',
+    pm: 'pm|pe-eme|del-mediodía|de-la-tarde',
+    night: 'de-la-noche',
     noon: 'mediodía',
     midnight: 'medianoche',
   },

@@ -22,8 +22,13 @@ interface TimeTable {
   anyMinute: Template;
   /** Further readings by minute, with the variables of `anyMinute`. */
   byMinute: Partial<Record<number, Template>>;
+  /** Words that join an hour and an offset from it: the "past" of "ten past eight". */
+  offsetLinks: Template;
+  /** `am` and `pm` must share no reading, or 8 a.m. would match 8 p.m. */
   am: Template;
   pm: Template;
+  /** May replace `am` or `pm` from 6 p.m. until 6 a.m. */
+  night: Template;
   noon: Template;
   midnight: Template;
 }

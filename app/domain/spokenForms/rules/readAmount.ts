@@ -1,7 +1,14 @@
 import type { Language } from '../createLanguage';
 import { choice, optional, sequence, type Pattern } from '../pattern';
 import { parseDecimal, shiftDecimal, type Decimal } from './decimal';
-import { readCardinal, readDigits, readInteger, readOrdinal, readPadded } from './readInteger';
+import {
+  readByPairs,
+  readCardinal,
+  readDigits,
+  readInteger,
+  readOrdinal,
+  readPadded,
+} from './readInteger';
 
 const FRACTION = /^(?:(\d{1,9})[ -])?(\d{1,9}) ?\/ ?(\d{1,9})$/;
 const LARGE_SCALE_EXPONENTS = [6, 9, 12];
@@ -36,7 +43,11 @@ export function readDecimal(decimal: Decimal, language: Language): Pattern | nul
     sequence(
       significant.whole === '' ? optional(integer) : integer,
       language.read(language.table.decimalPoint),
-      choice(readDigits(digits, language), digits.length > 1 ? readPadded(digits, language) : null),
+      choice(
+        readDigits(digits, language),
+        digits.length > 1 ? readPadded(digits, language) : null,
+        readByPairs(digits, language),
+      ),
     );
   return choice(
     readDecimals(decimals),

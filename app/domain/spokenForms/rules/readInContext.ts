@@ -40,7 +40,7 @@ export function readInContext(
     : [];
 
   if (term && nextTerm?.hasDigit) {
-    nodes.push(...buildNodes(read(table.numberLabels?.get(term.key)), 1));
+    nodes.push(...buildNodes(read(table.numberLabels?.get(term.key.normalize('NFKC'))), 1));
   }
   // An abbreviation written with a space: `z. B.`
   if (term && nextTerm && term.key.length <= 2) {

@@ -49,18 +49,18 @@ function readByHundreds(digits: string, language: Language): Pattern | null {
   });
 }
 
-/** Reads a phone number two digits at a time. */
-function readByPairs(digits: string, language: Language): Pattern | null {
-  if (digits.length < MIN_PHONE_DIGITS || digits.length % 2 === 1) return null;
+/** Reads `digits` two at a time, as phone numbers and long decimals often are. */
+export function readByPairs(digits: string, language: Language): Pattern | null {
+  if (digits.length < 4 || digits.length % 2 === 1) return null;
   return sequence(...(digits.match(/../g) ?? []).map((pair) => readPadded(pair, language)));
 }
 
 /** Reads a string of digits in every usual way. */
 export function readInteger(digits: string, language: Language): Pattern | null {
   return choice(
-    digits.length > MAX_CARDINAL_DIGITS ? null : readCardinal(Number(digits), language),
+    readPadded(digits, language),
     digits.length > 1 ? readDigits(digits, language) : null,
     readByHundreds(digits, language),
-    readByPairs(digits, language),
+    digits.length >= MIN_PHONE_DIGITS ? readByPairs(digits, language) : null,
   );
 }

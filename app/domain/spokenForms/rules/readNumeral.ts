@@ -1,8 +1,9 @@
 import type { Language } from '../createLanguage';
 import { choice, optional, sequence, type Pattern } from '../pattern';
+import { readAmount } from './readAmount';
 import { readCardinal, readOrdinal } from './readInteger';
 
-const ORDINAL = /^(\d{1,3}(?:[.,]\d{3}){1,3}|\d{1,12})(\D*)$/;
+const ORDINAL = /^(\d{1,3}(?:[.,]\d{3}){1,3}|(?:\d+\/)?\d{1,12})(\D*)$/;
 const DECADE = /^'?(\d\d)?(\d0)'?s$/;
 const ROMAN_NUMERAL =
   /^(?![LCDM]\P{Lu}*$)(?=[IVXLCDM])(M{0,3}(?:C[MD]|D?C{0,3})(?:X[CL]|L?X{0,3})(?:I[XV]|V?I{0,3}))(\P{Lu}*)$/u;
@@ -12,10 +13,11 @@ function isOrdinalSuffix(suffix: string, { fold, table }: Language): boolean {
   return table.ordinalSuffix?.test(fold(suffix.normalize('NFKC'))) ?? false;
 }
 
-/** Reads `21st`, `4e` or `8.ª`. */
+/** Reads `21st`, `4e`, `8.ª` or `1/10th`. */
 export function readWrittenOrdinal(text: string, language: Language): Pattern | null {
   const [, digits, suffix = ''] = ORDINAL.exec(text) ?? [];
   if (digits === undefined || !isOrdinalSuffix(suffix, language)) return null;
+  if (digits.includes('/')) return readAmount(digits, language);
   return readOrdinal(Number(digits.replace(/\D/g, '')), language);
 }
 
@@ -32,9 +34,10 @@ export function readDecade(text: string, language: Language): Pattern | null {
   );
 }
 
-/** Reads an upper-case Roman numeral: `XIV`, `XIXe`. A lone L, C, D or M is a letter. */
+/** Reads a Roman numeral: `XIV`, `xx`, `XIXe`. A lone L, C, D or M is a letter. */
 export function readRomanNumeral(written: string, language: Language): Pattern | null {
-  const [, numeral, suffix = ''] = ROMAN_NUMERAL.exec(written) ?? [];
+  const text = /^[ivx]{2,}$/.test(written) ? written.toUpperCase() : written;
+  const [, numeral, suffix = ''] = ROMAN_NUMERAL.exec(text) ?? [];
   if (numeral === undefined) return null;
   if (suffix !== '' && !isOrdinalSuffix(suffix, language)) return null;
 

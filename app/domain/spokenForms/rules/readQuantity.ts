@@ -7,15 +7,36 @@ import { readAmount, readDecimal } from './readAmount';
 import { readCardinal, readInteger, readPadded } from './readInteger';
 import { readUnit } from './readUnit';
 
+/** Reads an amount before a noun, where 1 may be an article. */
+function readCount(amount: string, language: Language): Pattern | null {
+  return choice(
+    readAmount(amount, language),
+    amount === '1' ? language.read(language.table.article) : null,
+  );
+}
+
+/** Reads an amount such as 1.5 around its `noun`: "an hour and a half", "un millón y medio". */
+function readWithTrailingHalf(
+  amount: string,
+  noun: Pattern | null,
+  language: Language,
+): Pattern | null {
+  const [, whole] = /^([1-9]\d*)(?:[.,]5| 1\/2)$/.exec(amount) ?? [];
+  if (whole === undefined) return null;
+  const conjunction = language.read(language.table.conjunction);
+  return sequence(readCount(whole, language), noun, conjunction, readAmount('1/2', language));
+}
+
 /** Reads the amount with its scale: "two point five million", "two million five hundred thousand". */
 function readScaledAmount({ amount, scale }: Quantity, language: Language): Pattern | null {
   const { read, table } = language;
-  const number = choice(readAmount(amount, language), amount === '1' ? read(table.article) : null);
+  const number = readCount(amount, language);
   if (scale === null) return number;
   const scaleWord = choice(read(table.scales?.[scale.exponent]), literal(scale.key));
   const decimal = parseDecimal(amount, table.hasDecimalComma);
   return choice(
     sequence(number, optional(read(table.unitLink)), scaleWord),
+    readWithTrailingHalf(amount, scaleWord, language),
     decimal && readDecimal(shiftDecimal(decimal, scale.exponent), language),
   );
 }
@@ -31,20 +52,20 @@ function readPrice(amount: string, currency: string, language: Language): Patter
   const centDigits = decimals.padEnd(2, '0');
   const cents = readCardinal(Number(centDigits), language);
   const subunit = read(table.subunits?.get(currency) ?? table.subunits?.get('default'));
-  const integer = readInteger(whole || '0', language);
+  const name = read(table.currencies?.get(currency));
   return choice(
     sequence(
-      choice(integer, whole === '1' ? read(table.article) : null),
+      readCount(whole || '0', language),
       optional(read(table.unitLink)),
-      read(table.currencies?.get(currency)),
+      name,
       optional(read(table.conjunction)),
       cents,
       optional(subunit),
     ),
     whole === ''
-      ? sequence(cents, subunit)
+      ? sequence(cents, subunit, optional(sequence(read(table.unitLink), name)))
       : read(table.priceWithoutCurrency, {
-          amount: integer,
+          amount: readInteger(whole, language),
           cents: readPadded(centDigits, language),
         }),
   );
@@ -59,9 +80,11 @@ function readUnsigned(quantity: Quantity, language: Language): Pattern | null {
   const currency = CURRENCY_BY_SIGN.get(symbol);
   const unit = currency ? read(table.currencies?.get(currency)) : readUnit(symbol, language);
   if (unit === null) return null;
-  const link = choice(read(table.unitLink), amount.includes('/') ? read(table.fractionLink) : null);
+  const isFraction = /\/|^0?\.5$/.test(amount);
+  const link = choice(read(table.unitLink), isFraction ? read(table.fractionLink) : null);
   return choice(
     sequence(readScaledAmount(quantity, language), optional(link), unit),
+    scale ? null : readWithTrailingHalf(amount, unit, language),
     currency && !scale ? readPrice(amount, currency, language) : null,
   );
 }

@@ -23,10 +23,10 @@ function readHour(hour: number, hasPeriod: boolean, language: Language): Pattern
 }
 
 /** Reads `1:02:03` as "one hour two minutes and three seconds". */
-function readDuration(fields: readonly (string | undefined)[], language: Language): Pattern | null {
+function readDuration(fields: readonly string[], language: Language): Pattern | null {
   const conjunction = optional(language.read(language.table.conjunction));
   const [hours = null, minutes = null, seconds = null] = ['h', 'min', 's'].map((symbol, index) =>
-    sequence(readCardinal(Number(fields[index] ?? 0), language), readUnit(symbol, language)),
+    sequence(readCardinal(Number(fields[index]), language), readUnit(symbol, language)),
   );
   return sequence(hours, conjunction, minutes, conjunction, seconds);
 }
@@ -49,15 +49,21 @@ export function readTime(text: string, language: Language): Pattern | null {
     paddedMinute: readPadded(minuteDigits, language),
     minutesLeft: minute > 30 ? readCardinal(60 - minute, language) : null,
   };
-  const clock =
+  const hourAndMinute = choice(
+    read(minute === 0 ? table.time.onTheHour : table.time.anyMinute, variables),
+    read(table.time.byMinute[minute], variables),
+  );
+  const clock = choice(
+    Number(secondDigits) > 0 ? null : hourAndMinute,
     secondDigits === undefined
-      ? choice(
-          read(minute === 0 ? table.time.onTheHour : table.time.anyMinute, variables),
-          read(table.time.byMinute[minute], variables),
-        )
-      : readDuration([hourDigits, minuteDigits, secondDigits], language);
+      ? null
+      : readDuration([hourDigits, minuteDigits, secondDigits], language),
+  );
 
-  const periodWords = read(hour >= 12 && hour < 24 ? table.time.pm : table.time.am);
+  const periodWords = choice(
+    read(hour >= 12 && hour < 24 ? table.time.pm : table.time.am),
+    hour >= 18 || hour < 6 ? read(table.time.night) : null,
+  );
   if (hasPeriod) return choice(sequence(clock, periodWords), variables.hourName);
   // With a decimal point, a bare `2.30` is a number.
   if (!table.hasDecimalComma && /^[\d.]+$/.test(text)) return null;

@@ -37,13 +37,6 @@ function readSpellings(text: string, language: Language): Pattern | null {
   return choice(...Array.from(spellings, literal), readLongForms(key || text, language));
 }
 
-/** Whether omitting `separator` would read as another number: `1/10` and `2-3` are not 110 and 23. */
-function isSeparatorRequired(left: string, separator: string, right: string): boolean {
-  if (!/\d$/.test(left) || !/^\d/.test(right)) return false;
-  if (separator === '/') return Number(left) < Number(right) || left.length === 1;
-  return !/\d\d$/.test(left) && !/^\d\d/.test(right);
-}
-
 /** Reads `7.2-millimeter`, `24/7` or `$20/mo` part by part. Odd indexes are the separators. */
 function readSeparatedParts(parts: readonly string[], language: Language): Pattern | null {
   const { read, table } = language;
@@ -51,8 +44,10 @@ function readSeparatedParts(parts: readonly string[], language: Language): Patte
     ...parts.map((part, index) => {
       if (index % 2 === 0) return readWord(part, language);
       const [left = '', right = ''] = [parts[index - 1], parts[index + 1]];
+      // Without its slash, `1/10` would read as 110.
+      const isProperFraction = part === '/' && Number(left) < Number(right);
       return choice(
-        isSeparatorRequired(left, part, right) ? null : SILENT,
+        isProperFraction ? null : SILENT,
         read(table.abbreviations?.get(part)),
         part === '/' ? read(table.per) : null,
         part === '-' && /\d/.test(left) && /\d/.test(right) ? read(table.rangeLink) : null,

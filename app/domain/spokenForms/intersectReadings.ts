@@ -1,0 +1,110 @@
+import { isHesitation } from './isHesitation';
+import type { LetterNode, ReadingNode } from './pattern';
+import type { LatticePair, Span } from './types';
+
+/** Bounds a search whose sides agree for long without a common word boundary. */
+const MAX_STATE_COUNT = 1000;
+
+/** The nodes that may come next on each side, and the words at which their readings started. */
+interface State {
+  textNodes: readonly ReadingNode[];
+  textIndex: number;
+  heardNodes: readonly ReadingNode[];
+  heardIndex: number;
+}
+
+function skipLetters({ letters, next }: LetterNode, count: number): readonly ReadingNode[] {
+  return count === letters.length ? next : [{ letters: letters.slice(count), next }];
+}
+
+/** Alternatives lead to the same nodes, so without this check their combinations would multiply. */
+function addUnlessKnown(states: State[], state: State): void {
+  const isKnown = states.some(
+    ({ textNodes, textIndex, heardNodes, heardIndex }) =>
+      textNodes === state.textNodes &&
+      heardNodes === state.heardNodes &&
+      textIndex === state.textIndex &&
+      heardIndex === state.heardIndex,
+  );
+  if (!isKnown) states.push(state);
+}
+
+/**
+ * Returns the spans that start at the given words and are the same when spoken.
+ *
+ * This is the whole mechanism of spoken-form equivalence. The rules give each word of both sides
+ * its readings, as folded letters without spaces: `$2.5M` reads "twopointfivemilliondollars" among
+ * others, and `two` reads "two". A breadth-first search follows one reading of each side for as
+ * long as their letters agree. When only one side's reading ends, that side continues with its next
+ * word. When both end together, the words that each side has passed are a match.
+ *
+ * Both sides have the same rules and spaces are ignored, so the search covers either direction, two
+ * written forms, and joined or split compounds.
+ */
+export function intersectReadings(
+  pair: LatticePair,
+  textStart: number,
+  heardStart: number,
+): Span[] {
+  const { text, heard } = pair;
+  const spans: Span[] = [];
+  const states: State[] = [
+    {
+      textNodes: text.getReadings(textStart).nodes,
+      textIndex: textStart,
+      heardNodes: heard.getReadings(heardStart).nodes,
+      heardIndex: heardStart,
+    },
+  ];
+
+  for (const { textNodes, textIndex, heardNodes, heardIndex } of states) {
+    if (states.length > MAX_STATE_COUNT) break;
+    pair.comparisonCount += textNodes.length * heardNodes.length + states.length;
+    for (const textNode of textNodes) {
+      for (const heardNode of heardNodes) {
+        if (textNode.letters === null) {
+          const textEnd = textIndex + textNode.wordCount;
+          if (heardNode.letters === null) {
+            spans.push({
+              textStart,
+              textEnd,
+              heardStart,
+              heardEnd: heardIndex + heardNode.wordCount,
+            });
+          } else {
+            const { nodes } = text.getReadings(textEnd);
+            states.push({
+              textNodes: nodes,
+              textIndex: textEnd,
+              heardNodes: [heardNode],
+              heardIndex,
+            });
+          }
+        } else if (heardNode.letters === null) {
+          // A hesitation may interrupt a reading: "twenty um five".
+          for (
+            let index = heardIndex + heardNode.wordCount;
+            index < heard.terms.length;
+            index += 1
+          ) {
+            const { nodes } = heard.getReadings(index);
+            states.push({ textNodes: [textNode], textIndex, heardNodes: nodes, heardIndex: index });
+            if (!isHesitation(heard.terms[index]?.written ?? '')) break;
+          }
+        } else if (
+          textNode.letters.startsWith(heardNode.letters) ||
+          heardNode.letters.startsWith(textNode.letters)
+        ) {
+          const count = Math.min(textNode.letters.length, heardNode.letters.length);
+          addUnlessKnown(states, {
+            textNodes: skipLetters(textNode, count),
+            textIndex,
+            heardNodes: skipLetters(heardNode, count),
+            heardIndex,
+          });
+        }
+      }
+    }
+  }
+  return spans;
+}
