@@ -21,7 +21,7 @@ import { getParsedText } from '@/stores/getParsedText';
 
 import { useUpNext } from './useUpNext';
 
-const LOGO_SIZE = 92;
+const LOGO_SIZE = 80;
 const COMPACT_LOGO_SIZE = 64;
 
 export function UpNextCard({ entries, now }: { entries: readonly LibraryEntry[]; now: Date }) {
@@ -35,8 +35,8 @@ function StepCard({ text, step }: { text: TextRecord; step: StudyStep }) {
   const startStudyStep = useStartStudyStep();
   const startStep = () => startStudyStep(text, step);
   const title = formatStudyStep(step, getParsedText(text));
-  const logo = !hasLargeText && (
-    <HeartLogo size={isNarrow || isTwoPane ? COMPACT_LOGO_SIZE : LOGO_SIZE} variant="onPrimary" />
+  const logo = !hasLargeText && !isNarrow && (
+    <HeartLogo size={isTwoPane ? COMPACT_LOGO_SIZE : LOGO_SIZE} variant="onPrimary" />
   );
   const startButton = (
     <Button

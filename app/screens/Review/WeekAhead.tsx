@@ -44,6 +44,7 @@ export const WeekAhead = memo(function WeekAhead({ entries, now }: WeekAheadProp
                 <ListRow
                   key={`${kind}:${text.id}`}
                   title={text.title}
+                  maxTitleLineCount={2}
                   subtitle={`${label} · ${formatRelativeDay(date, now)}`}
                   leading={<IconTile icon={icon} color={color} />}
                   onPress={() => navigation.navigate('TextDetail', { textId: text.id })}

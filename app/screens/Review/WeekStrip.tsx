@@ -43,6 +43,9 @@ function DayColumn({ day, isToday }: { day: WeekDay; isToday: boolean }) {
         justify="center"
         style={[styles.mark, { backgroundColor: isToday ? colors.fill.primary : colors.control }]}
       >
+        {isToday && reviewCount + talkCount === 0 && (
+          <Icon name="checkmark" size={size.iconSmall} color={contentColor} />
+        )}
         {talkCount > 0 && (
           <Icon
             name="star"

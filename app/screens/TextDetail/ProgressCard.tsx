@@ -28,6 +28,7 @@ export function ProgressCard({
   onOpenRun,
 }: ProgressCardProps) {
   const { isNarrow } = useSummaryPane();
+  const hasRuns = entry.recitations.length > 0;
   const reviewDate = getNextReviewDate(entry, now);
   const reviewLabel = reviewDate === null ? 'None' : formatRelativeDay(reviewDate, now);
 
@@ -45,7 +46,7 @@ export function ProgressCard({
     </Touchable>
   );
   const chart = <ScoreChart entry={entry} now={now} onOpenRun={onOpenRun} />;
-  const historyLink = entry.recitations.length > 0 && (
+  const historyLink = hasRuns && (
     <Touchable aria-label="History" onPress={onOpenHistory} style={styles.linkRow}>
       <Text variant="label" color="accent">
         History
@@ -67,7 +68,7 @@ export function ProgressCard({
             {historyLink}
           </Stack>
         </Row>
-        {chart}
+        {hasRuns && chart}
       </Card>
     );
   }

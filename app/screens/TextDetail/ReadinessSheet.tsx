@@ -19,7 +19,7 @@ export function ReadinessSheet({ isOpen, readiness, hasSlot, onClose }: Readines
     >
       <Text color="secondary">
         {readiness
-          ? 'Readiness has three parts. One with nothing to measure yet is left out.'
+          ? 'Three things make you ready. Each counts once there is something to measure.'
           : 'Recite the whole text once to see how ready you are. Three things count.'}
       </Text>
       <Stack gap="lg">

@@ -22,7 +22,6 @@ interface ScoreChartProps {
 
 /** The latest scores, oldest first. Each bar opens its result. */
 export function ScoreChart({ entry, now, onOpenRun }: ScoreChartProps) {
-  const colors = useColors();
   const runs = entry.recitations.slice(-CHART_RUN_COUNT);
   return (
     <Stack>
@@ -41,9 +40,7 @@ export function ScoreChart({ entry, now, onOpenRun }: ScoreChartProps) {
           </Touchable>
         ))}
         {Array.from({ length: CHART_RUN_COUNT - runs.length }, (_, index) => (
-          <View key={index} style={[styles.column, styles.plot]}>
-            <View style={[styles.bar, styles.emptyBar, { borderColor: colors.track }]} />
-          </View>
+          <EmptyColumn key={index} columnIndex={runs.length + index} />
         ))}
       </Row>
     </Stack>
@@ -71,6 +68,17 @@ function ScoreBar({ run, isLatest }: { run: Recitation; isLatest: boolean }) {
   );
 }
 
+/** An outline for a run still to come. The outlines rise from left to right. */
+function EmptyColumn({ columnIndex }: { columnIndex: number }) {
+  const borderColor = useColors().track;
+  const height = (MAX_BAR_HEIGHT * (columnIndex + 2)) / (CHART_RUN_COUNT + 1);
+  return (
+    <View style={[styles.column, styles.plot]}>
+      <View style={[styles.bar, styles.emptyBar, { height, borderColor }]} />
+    </View>
+  );
+}
+
 function BarLabel({ label }: { label: string }) {
   return (
     <Text variant="caption" color="secondary" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
@@ -84,5 +92,5 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   plot: { height: PLOT_HEIGHT, justifyContent: 'flex-end' },
   bar: { marginHorizontal: spacing.xxs, borderRadius: radius.word },
-  emptyBar: { height: MAX_BAR_HEIGHT, borderWidth: 1.5, borderStyle: 'dashed' },
+  emptyBar: { borderWidth: 2 },
 });
