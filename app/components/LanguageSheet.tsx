@@ -44,8 +44,13 @@ function LanguageList({ selectedLocale, onSelect }: LanguageListProps) {
   const colors = useColors();
   const [query, setQuery] = useState('');
   const availabilityByLocale = useAvailabilityByLocale();
-  const languages = searchLanguages(query);
   const listedLocale = resolveLocale(selectedLocale, LOCALES);
+  // The language that was selected on opening leads its group.
+  const [leadingLocale] = useState(listedLocale);
+  const languages = searchLanguages(query).sort(
+    (first, second) =>
+      Number(second.locale === leadingLocale) - Number(first.locale === leadingLocale),
+  );
   const groups = GROUPS.map(({ availability, title }) => ({
     title,
     members: languages.filter(({ locale }) => availabilityByLocale?.get(locale) === availability),

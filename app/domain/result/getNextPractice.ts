@@ -5,7 +5,7 @@ import type { Recitation } from '../records/recitation';
 import type { TextRecord } from '../records/text';
 import type { IndexRange, ParsedText } from '../text/types';
 
-/** The passage to practise. With neither range, it is the whole text. */
+/** The passage to practice. With neither range, it is the whole text. */
 interface NextPractice {
   kind: 'weakLines' | 'notReached' | 'passage';
   weakLineRanges?: IndexRange[];

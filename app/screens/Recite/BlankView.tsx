@@ -10,12 +10,13 @@ import { getRangeLength } from '@/domain/text/ranges';
 
 import { usePosition, useRunState } from './RunContext';
 
-const RING_DIAMETERS = { short: 170, regular: 240 };
+const RING_DIAMETERS = { short: 170, phone: 240, tablet: 340 };
 const LEAD_IN_WORD_COUNT = 12;
 
 /** Shows the speaker's progress and hints, and no other word of the passage. */
 export function BlankView({ setup }: { setup: RunSetup }) {
-  const { isShort } = useLayout();
+  const { isShort, isTablet } = useLayout();
+  const phoneDiameter = isShort ? RING_DIAMETERS.short : RING_DIAMETERS.phone;
   const { wordRange } = setup;
   const { nextWordIndex } = usePosition(setup);
   const passedCount = nextWordIndex - wordRange.start;
@@ -26,7 +27,7 @@ export function BlankView({ setup }: { setup: RunSetup }) {
       <View accessible role="progressbar" aria-label={`${passedCount} ${totalLabel}`}>
         <ProgressRing
           progress={getRangeProgress(wordRange, nextWordIndex)}
-          diameter={isShort ? RING_DIAMETERS.short : RING_DIAMETERS.regular}
+          diameter={isTablet ? RING_DIAMETERS.tablet : phoneDiameter}
           strokeWidth={spacing.md}
         >
           <Text variant="hero" isTabular>

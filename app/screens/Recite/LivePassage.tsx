@@ -8,7 +8,7 @@ import { findHint } from '@/domain/recite/hints';
 import { usePosition, useRunState } from './RunContext';
 import { isIdle } from './runState';
 
-/** The masked passage. A hidden word appears when it is said or hinted. */
+/** The masked passage. A hidden word appears when it is said, or dimmed when it is hinted. */
 export const LivePassage = memo(function LivePassage({ setup }: { setup: RunSetup }) {
   const { parsedText, wordRange, mode, hiddenIndexes } = setup;
   const { nextWordIndex, spokenIndexes } = usePosition(setup);
@@ -19,9 +19,10 @@ export const LivePassage = memo(function LivePassage({ setup }: { setup: RunSetu
 
   const getAppearance = (wordIndex: number): WordAppearance => {
     if (!hiddenIndexes.has(wordIndex)) return 'visible';
-    if (spokenIndexes.has(wordIndex)) return 'revealed';
+    const isSpoken = spokenIndexes.has(wordIndex);
     const hint = findHint(hints, wordIndex);
-    if (hint?.kind === 'words') return 'highlighted';
+    if (hint?.kind === 'words') return isSpoken ? 'visible' : 'dimmed';
+    if (isSpoken) return 'revealed';
     return hint || mode === 'firstLetter' ? 'firstLetter' : 'hidden';
   };
 

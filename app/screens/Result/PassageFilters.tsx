@@ -1,4 +1,6 @@
-import { Chip, Icon, Row, size, Stack, Text } from '@/design-system';
+import { StyleSheet } from 'react-native';
+
+import { Chip, Icon, Row, size, spacing, Stack, Text, useLayout } from '@/design-system';
 
 export interface PassageFilter {
   showsOnlyMisses: boolean;
@@ -21,6 +23,9 @@ export function PassageFilters({
   onChange,
 }: PassageFiltersProps) {
   const { showsOnlyMisses, showsExtras } = filter;
+  const { isNarrow } = useLayout();
+  const chipStyle = isNarrow && styles.narrowChip;
+  const extrasIcon = showsExtras ? 'checkmark' : 'add';
   return (
     <Stack gap="md">
       <Row gap="sm" wraps>
@@ -29,20 +34,23 @@ export function PassageFilters({
           label={isWholeText ? 'Whole text' : 'All words'}
           isSelected={!showsOnlyMisses}
           onPress={() => onChange({ ...filter, showsOnlyMisses: false })}
+          style={chipStyle}
         />
         <Chip
           role="radio"
           label="Only misses"
           isSelected={showsOnlyMisses}
           onPress={() => onChange({ ...filter, showsOnlyMisses: true })}
+          style={chipStyle}
         />
         {hasExtras && (
           <Chip
             role="checkbox"
             label="Extras"
-            icon={showsExtras ? 'checkmark' : 'add'}
+            icon={isNarrow ? undefined : extrasIcon}
             isSelected={showsExtras}
             onPress={() => onChange({ ...filter, showsExtras: !showsExtras })}
+            style={chipStyle}
           />
         )}
       </Row>
@@ -50,10 +58,12 @@ export function PassageFilters({
         <Row gap="sm">
           <Icon name="info" size={size.iconSmall} color="secondary" />
           <Text variant="small" color="secondary">
-            Did we mishear? Tap a swapped word to fix it.
+            Did we mishear? Tap a swapped word.
           </Text>
         </Row>
       )}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ narrowChip: { paddingHorizontal: spacing.sm + spacing.xxs } });

@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { durationMs, spacing, Stack, useLayout } from '@/design-system';
+import { durationMs, radius, spacing, Stack, useLayout } from '@/design-system';
 import type { LibraryEntry, RecitationResult } from '@/domain/library/LibraryEntry';
 import { isWordPerfect, markWords } from '@/domain/result/markWords';
 import type { RootStackParamList } from '@/routes';
@@ -43,19 +43,21 @@ export function ResultContent({
   return (
     <Stack flex={1} gap={isTwoPane ? 'xl' : 'sm'} style={isTwoPane && styles.row}>
       {isTwoPane && (
-        <ScrollView
-          alwaysBounceVertical={false}
-          style={[styles.sidePane, { width: sidePaneWidth }]}
-          contentContainerStyle={styles.sideContent}
-        >
-          {summary}
+        <Stack gap="md" style={{ width: sidePaneWidth }}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={styles.sideScroll}
+            contentContainerStyle={styles.sideContent}
+          >
+            {summary}
+            <SectionScores
+              parsedText={parsedText}
+              sectionRange={recitation.sectionRange}
+              marks={marks}
+            />
+          </ScrollView>
           {actions}
-          <SectionScores
-            parsedText={parsedText}
-            sectionRange={recitation.sectionRange}
-            marks={marks}
-          />
-        </ScrollView>
+        </Stack>
       )}
       <Stack flex={1}>
         <MarkedPassage
@@ -85,6 +87,6 @@ function useOutcomeHaptic(isNewRun: boolean): void {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  sidePane: { flexGrow: 0, flexShrink: 0 },
+  sideScroll: { flexGrow: 0, borderRadius: radius.card },
   sideContent: { gap: spacing.md },
 });

@@ -49,7 +49,7 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
         <CenteredMessage
           illustration={<HeartLogo size={112} variant="muted" />}
           title="Couldn't open this result"
-          message="Its words can't be read on this device. Your text and your other results are safe."
+          message="Its words can't be read on this device. Your text is safe."
         >
           <Button label="Go back" onPress={() => navigation.goBack()} />
         </CenteredMessage>

@@ -1,12 +1,9 @@
-import { format } from 'date-fns/format';
 import { StyleSheet } from 'react-native';
 
 import { HeartLogo } from '@/components/HeartLogo';
 import { ScoreRing } from '@/components/ScoreRing';
-import { formatCount, formatNumber } from '@/components/formatCount';
-import { formatSectionRange } from '@/components/sectionSelection';
+import { formatNumber } from '@/components/formatCount';
 import {
-  Badge,
   Card,
   radius,
   Row,
@@ -19,21 +16,15 @@ import {
   useCountUp,
   useLayout,
 } from '@/design-system';
-import type { LibraryEntry } from '@/domain/library/LibraryEntry';
 import type { Recitation } from '@/domain/records/recitation';
 import { getHeadline } from '@/domain/result/getHeadline';
-import { isWordPerfect, type WordMarks } from '@/domain/result/markWords';
+import { isWordPerfect } from '@/domain/result/markWords';
 import { formatDuration } from '@/domain/text/formatDuration';
 import { useLimits } from '@/stores/StoresContext';
 
-interface SummaryCardProps {
-  entry: LibraryEntry;
-  recitation: Recitation;
-  marks: WordMarks;
-  isNewRun: boolean;
-}
+import { RunBadges, type RunSummaryProps } from './RunBadges';
 
-export function SummaryCard(props: SummaryCardProps) {
+export function SummaryCard(props: RunSummaryProps) {
   const { entry, recitation, marks, isNewRun } = props;
   const { hasLargeText } = useLayout();
   const headline = getHeadline(recitation, marks, entry.recitations);
@@ -97,7 +88,7 @@ function DurationLine({
 
 function UsageLine({ isCounted, isNewRun }: { isCounted: boolean; isNewRun: boolean }) {
   const { isPaid, remainingRecitationCount } = useLimits();
-  const remainder = isNewRun && !isPaid ? ` · ${remainingRecitationCount}\u00A0left` : '';
+  const remainder = isNewRun && !isPaid ? `\u00A0·\u00A0${remainingRecitationCount}\u00A0left` : '';
   return (
     <Text variant="small" color="secondary">
       {isCounted ? `Used 1 free recitation${remainder}` : 'No free recitation used'}
@@ -120,33 +111,6 @@ function CountTile({ count, label }: { count: number; label: string }) {
         {label}
       </Text>
     </Stack>
-  );
-}
-
-function RunBadges({ entry, recitation, marks, isNewRun }: SummaryCardProps) {
-  const { sectionRange, startedAt, isAdjusted, revisionId } = recitation;
-  const hintedCount = marks.hintedIndexes.size;
-  const badges = (
-    [
-      { isShown: !isNewRun, icon: 'calendar', label: format(startedAt, 'd MMM yyyy') },
-      { isShown: sectionRange !== null, icon: 'book', label: formatSectionRange(sectionRange) },
-      {
-        isShown: hintedCount > 0,
-        icon: 'hint',
-        label: `${formatCount(hintedCount, 'word')} hinted`,
-      },
-      { isShown: isAdjusted, icon: 'checkmarkCircle', label: 'Adjusted' },
-      { isShown: revisionId !== entry.text.revisionId, icon: 'edit', label: 'Text edited since' },
-    ] as const
-  ).filter(({ isShown }) => isShown);
-
-  if (badges.length === 0) return null;
-  return (
-    <Row gap="sm" wraps>
-      {badges.map(({ icon, label }) => (
-        <Badge key={icon} icon={icon} label={label} />
-      ))}
-    </Row>
   );
 }
 

@@ -21,7 +21,7 @@ export function ListeningToolbar({ setup }: { setup: RunSetup }) {
   const getCaption = () => {
     if (!isListening) return 'One moment…';
     if (isAtEnd) return "That's the end. Stop to see your score.";
-    if (isNotHearing) return 'Not hearing anything. Take your time, or move closer.';
+    if (isNotHearing) return 'Not hearing anything. Try moving closer.';
     return 'Go at your own pace.';
   };
 
