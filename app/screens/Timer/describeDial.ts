@@ -22,8 +22,6 @@ export const MARK_TONES: Record<Mark, DialTone> = {
   100: { label: "Time's up", fill: 'danger', labelColor: 'danger' },
 };
 
-const OVERTIME_TONE: DialTone = { label: 'Overtime', fill: 'danger', labelColor: 'danger' };
-
 const STATUS_LABELS: Record<TimerStatus, string> = {
   idle: 'Ready',
   running: '',
@@ -54,9 +52,12 @@ function selectTone(
   run: TimerReading & { status: TimerStatus },
   activeMark: Mark | null,
 ): DialTone {
-  if (getOvertimeSeconds(run) > 0) return OVERTIME_TONE;
-  if (activeMark !== null && run.status !== 'finished') return MARK_TONES[activeMark];
-  const isTooShort = run.status === 'finished' && run.elapsedSeconds < MIN_RUN_SECONDS;
-  const label = isTooShort ? 'Stopped' : STATUS_LABELS[run.status];
-  return { label, fill: 'success', labelColor: 'secondary' };
+  const isFinished = run.status === 'finished';
+  const isTooShort = isFinished && run.elapsedSeconds < MIN_RUN_SECONDS;
+  const statusLabel = isTooShort ? 'Stopped' : STATUS_LABELS[run.status];
+  if (getOvertimeSeconds(run) > 0) {
+    return { label: isFinished ? statusLabel : 'Overtime', fill: 'danger', labelColor: 'danger' };
+  }
+  if (activeMark !== null && !isFinished) return MARK_TONES[activeMark];
+  return { label: statusLabel, fill: 'success', labelColor: 'secondary' };
 }

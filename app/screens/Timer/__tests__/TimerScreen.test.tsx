@@ -35,6 +35,12 @@ describe('the clock', () => {
     expect(screen.getByText(clock)).toHaveStyle({ color });
   });
 
+  it('shows the total duration after Finish', async () => {
+    await runTimer(70);
+    await pressButton('Finish');
+    expect(getDial()).toHaveAccessibleName('Finished, 1:10 of 1:00');
+  });
+
   it('does not count paused time', async () => {
     await runTimer(10.5);
     await pressButton('Pause');
