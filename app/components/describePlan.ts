@@ -1,6 +1,7 @@
-import { format } from 'date-fns/format';
-
 import type { Entitlement } from '@/domain/records/entitlement';
+import { toLocalDate } from '@/domain/scheduling/localDate';
+
+import { formatDay } from './formatDay';
 
 export const PLAN_NAMES: Record<Entitlement['plan'], string> = {
   free: 'Free',
@@ -24,7 +25,7 @@ export function describePlan(entitlement: Entitlement, now: Date): string {
     return willRenew ? 'Renews until you cancel.' : "Won't renew. Yours until this period ends.";
   }
 
-  const endDate = format(expiresAt, 'MMMM d, yyyy');
+  const endDate = formatDay(toLocalDate(new Date(expiresAt)), now);
   if (inTrial && willRenew) return `Free trial until ${endDate}, then billing starts.`;
   if (inTrial) return `Free trial ends on ${endDate}.`;
   if (willRenew === null) return `Paid until ${endDate}.`;

@@ -7,17 +7,14 @@ const NEXT_WEEK = new Date(2027, 0, 15, 10).toISOString();
 const LAST_WEEK = new Date(2027, 0, 1, 10).toISOString();
 
 it.each<[Omit<OwnedPlan, 'planId'>, string]>([
-  [{ expiresAt: NEXT_WEEK, willRenew: true }, 'Renews on January 15, 2027.'],
-  [{ expiresAt: NEXT_WEEK, willRenew: false }, "Won't renew. Yours until January 15, 2027."],
-  [{ expiresAt: NEXT_WEEK }, 'Paid until January 15, 2027.'],
+  [{ expiresAt: NEXT_WEEK, willRenew: true }, 'Renews on Fri 15 Jan.'],
+  [{ expiresAt: NEXT_WEEK, willRenew: false }, "Won't renew. Yours until Fri 15 Jan."],
+  [{ expiresAt: NEXT_WEEK }, 'Paid until Fri 15 Jan.'],
   [
     { expiresAt: NEXT_WEEK, inTrial: true, willRenew: true },
-    'Free trial until January 15, 2027, then billing starts.',
+    'Free trial until Fri 15 Jan, then billing starts.',
   ],
-  [
-    { expiresAt: NEXT_WEEK, inTrial: true, willRenew: false },
-    'Free trial ends on January 15, 2027.',
-  ],
+  [{ expiresAt: NEXT_WEEK, inTrial: true, willRenew: false }, 'Free trial ends on Fri 15 Jan.'],
   [{ expiresAt: LAST_WEEK, willRenew: true }, 'Renews until you cancel.'],
   [{ willRenew: true }, 'Renews until you cancel.'],
   [{ willRenew: false }, "Won't renew. Yours until this period ends."],

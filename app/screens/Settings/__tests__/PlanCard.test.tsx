@@ -78,7 +78,7 @@ describe('on a paid plan', () => {
   it('shows the renewal date instead of the usage', async () => {
     await openSettingsWithPlans([YEARLY_PLAN]);
 
-    expect(screen.getByText('Renews on June 1, 2027.')).toBeOnTheScreen();
+    expect(screen.getByText('Renews on Tue 1 Jun.')).toBeOnTheScreen();
     expect(screen.queryByText(/recitations left/)).toBeNull();
   });
 
@@ -96,7 +96,7 @@ describe('on a paid plan', () => {
 
     await pressButton('Manage subscription');
 
-    expect(screen.getByText("Won't renew. Yours until June 1, 2027.")).toBeOnTheScreen();
+    expect(screen.getByText("Won't renew. Yours until Tue 1 Jun.")).toBeOnTheScreen();
   });
 
   it('shows an error when the store does not open', async () => {
