@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import type { ReactTestInstance } from 'react-test-renderer';
 
 import { addText } from '@dev/demo/arrangeLibrary';
 import {
@@ -31,7 +30,7 @@ async function openPractice(windowSize: typeof PORTRAIT): Promise<void> {
 const getPassageLine = () => screen.getByLabelText(/\bblank\b/);
 
 /** Returns the `width` styles of the native views around `element`, innermost first. */
-function listAncestorWidths(element: ReactTestInstance): unknown[] {
+function listAncestorWidths(element: ReturnType<typeof screen.getByLabelText>): unknown[] {
   const widths = [];
   for (let ancestor = element.parent; ancestor; ancestor = ancestor.parent) {
     const { width } = StyleSheet.flatten([ancestor.props.style as StyleProp<ViewStyle>]);

@@ -37,6 +37,7 @@ export function PracticePanel({ practice, isKeyboardVisible, onRecite }: Practic
             <Stack flex={1}>
               <TypedRecallField
                 key={round.options.round}
+                outcomeCount={round.outcomes.size}
                 isKeyboardVisible={isKeyboardVisible}
                 onType={practice.typeCharacters}
               />

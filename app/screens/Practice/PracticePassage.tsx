@@ -44,13 +44,6 @@ export function PracticePassage({ practice, onRecite }: PracticePassageProps) {
 
   return (
     <>
-      {practice.hasFailedSave && (
-        <Card style={styles.statusCard}>
-          <StatusRow icon="warning" color="red" title="Not saved yet" message="Free up some space.">
-            <Button label="Try again" variant="secondary" isCompact onPress={practice.retrySave} />
-          </StatusRow>
-        </Card>
-      )}
       <PassageView
         // A new round or passage starts scrolled to the top.
         key={`${round.options.round}:${wordRanges[0]?.start ?? 0}`}
@@ -62,6 +55,13 @@ export function PracticePassage({ practice, onRecite }: PracticePassageProps) {
         outlinedWordIndex={practice.currentWordIndex}
         header={previousSummary}
       />
+      {practice.hasFailedSave && (
+        <Card style={styles.statusCard}>
+          <StatusRow icon="warning" color="red" title="Not saved yet" message="Free up some space.">
+            <Button label="Try again" variant="secondary" isCompact onPress={practice.retrySave} />
+          </StatusRow>
+        </Card>
+      )}
     </>
   );
 }

@@ -1,10 +1,12 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
 import { IconButton, spacing, TextField } from '@/design-system';
 import { getInsertedCharacters } from '@/domain/practice/typedAnswers';
 
 interface TypedRecallFieldProps {
+  /** How many words of the round were answered or revealed. */
+  outcomeCount: number;
   isKeyboardVisible: boolean;
   onType: (characters: string[]) => void;
 }
@@ -14,9 +16,18 @@ interface TypedRecallFieldProps {
  * composing repeats or drops characters. It keeps the default `keyboardType`, because a password
  * keyboard can lack the text's alphabet.
  */
-export function TypedRecallField({ isKeyboardVisible, onType }: TypedRecallFieldProps) {
+export function TypedRecallField({
+  outcomeCount,
+  isKeyboardVisible,
+  onType,
+}: TypedRecallFieldProps) {
   const inputRef = useRef<TextInput>(null);
   const previousTextRef = useRef('');
+
+  // Typing resumes after a word is revealed by a tap.
+  useEffect(() => {
+    if (outcomeCount > 0) inputRef.current?.focus();
+  }, [outcomeCount]);
 
   const handleChangeText = (text: string) => {
     onType(getInsertedCharacters(previousTextRef.current, text));

@@ -137,16 +137,19 @@ describe('keyboard', () => {
     expect(field).toBeOnTheScreen();
   });
 
-  it('focuses the input on "Show keyboard"', async () => {
+  it.each([
+    ['"Show keyboard"', () => pressButton('Show keyboard')],
+    ['a reveal', () => pressWord(0)],
+  ])('focuses the input on %s', async (_trigger, pressTarget) => {
     await openTypedRecall();
     const focusInput = jest.spyOn(TextInput.prototype, 'focus').mockClear();
 
-    await pressButton('Show keyboard');
+    await pressTarget();
 
     expect(focusInput).toHaveBeenCalledTimes(1);
   });
 
-  it('takes the height of the header and the actions on a small phone', async () => {
+  it('hides the header and the actions while it is visible on a small phone', async () => {
     jest.mocked(useKeyboardState).mockReturnValue(true);
     await openTypedRecall();
 
