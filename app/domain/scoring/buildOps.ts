@@ -1,8 +1,7 @@
 import { getGap } from './spans';
 import type { WordOp } from '../records/recitation';
-import type { NumberPhrase } from '../spokenForms/findNumberPhrases';
-import { isHesitation } from '../spokenForms/isHesitation';
 import type { Span } from '../spokenForms/types';
+import type { IndexRange } from '../text/types';
 
 interface Alignment {
   whole: Span;
@@ -10,7 +9,8 @@ interface Alignment {
   notReachedIndex: number | null;
   heardWords: readonly string[];
   /** The numbers of the transcript. Each substitutes for one text word: "twenty five" for `20`. */
-  numberPhrases: readonly NumberPhrase[];
+  numberRanges: readonly IndexRange[];
+  isHesitation: (heardWord: string) => boolean;
 }
 
 /** Returns one op for each text word and each extra word, in order, with the spans' indexes. */
@@ -19,13 +19,10 @@ export function buildOps({
   matches,
   notReachedIndex,
   heardWords,
-  numberPhrases,
+  numberRanges,
+  isHesitation,
 }: Alignment): WordOp[] {
-  const phraseEnds = new Map(
-    numberPhrases
-      .filter(({ isDigitSequence }) => !isDigitSequence)
-      .map(({ start, end }) => [start, end]),
-  );
+  const phraseEnds = new Map(numberRanges.map(({ start, end }) => [start, end]));
   const ops: WordOp[] = [];
 
   function addGapOps({ textStart, textEnd, heardStart, heardEnd }: Span): void {

@@ -1,8 +1,9 @@
 import { alignWords } from './alignWords';
 import { buildOps } from './buildOps';
 import { computeScorePct } from './computeScorePct';
-import { createTextLattice, type Passage } from './createTextLattice';
+import type { Passage } from './createTextLattice';
 import { matchJoinedDigits } from './matchJoinedDigits';
+import { preparePassage, restoreMatch } from './preparePassage';
 import { rejectPartialNumbers } from './rejectPartialNumbers';
 import { countTextWords, fillGaps, getWholeSpan } from './spans';
 import { trimNotReached } from './trimNotReached';
@@ -28,15 +29,25 @@ export function scoreRecitation({
   ...passage
 }: Passage & { transcript: string }): RecitationScore {
   const heardWords = splitWords(transcript);
-  const { text, buildLattice } = createTextLattice(passage);
-  const pair = { text, heard: buildLattice(heardWords), comparisonCount: 0 };
+  const { text, isHesitation, prepareTranscript } = preparePassage(passage);
+  const prepared = prepareTranscript(heardWords);
+  const pair = { text, heard: prepared.heard, comparisonCount: 0 };
   const whole = getWholeSpan(pair);
   const numberPhrases = findNumberPhrases(pair.heard);
 
   const aligned = rejectPartialNumbers(pair, alignWords(pair), numberPhrases);
   const withDigits = fillGaps(whole, aligned, (gap) => matchJoinedDigits(pair, gap));
   const { matches, notReachedIndex } = trimNotReached(pair, withDigits);
-  const ops = buildOps({ whole, matches, notReachedIndex, heardWords, numberPhrases });
+  const ops = buildOps({
+    whole: { ...whole, heardEnd: heardWords.length },
+    matches: matches.map((match) => restoreMatch(match, prepared)),
+    notReachedIndex,
+    heardWords,
+    numberRanges: numberPhrases
+      .filter(({ isDigitSequence }) => !isDigitSequence)
+      .map(prepared.restoreRange),
+    isHesitation,
+  });
 
   const { start } = passage.wordRange;
   const getLineIndex = (textEnd: number) =>

@@ -1,4 +1,3 @@
-import { isHesitation } from './isHesitation';
 import type { LetterNode, ReadingNode } from './pattern';
 import type { LatticePair, Span } from './types';
 
@@ -81,16 +80,14 @@ export function intersectReadings(
             });
           }
         } else if (heardNode.letters === null) {
-          // A hesitation may interrupt a reading: "twenty um five".
-          for (
-            let index = heardIndex + heardNode.wordCount;
-            index < heard.terms.length;
-            index += 1
-          ) {
-            const { nodes } = heard.getReadings(index);
-            states.push({ textNodes: [textNode], textIndex, heardNodes: nodes, heardIndex: index });
-            if (!isHesitation(heard.terms[index]?.written ?? '')) break;
-          }
+          const heardEnd = heardIndex + heardNode.wordCount;
+          const { nodes } = heard.getReadings(heardEnd);
+          states.push({
+            textNodes: [textNode],
+            textIndex,
+            heardNodes: nodes,
+            heardIndex: heardEnd,
+          });
         } else if (
           textNode.letters.startsWith(heardNode.letters) ||
           heardNode.letters.startsWith(textNode.letters)

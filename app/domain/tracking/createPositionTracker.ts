@@ -1,6 +1,7 @@
 import { createRunFinder, type Position } from './createRunFinder';
 import { createWordBuffer, type TranscriptUpdate } from './createWordBuffer';
-import { createTextLattice, type Passage } from '../scoring/createTextLattice';
+import type { Passage } from '../scoring/createTextLattice';
+import { preparePassage, restoreMatch } from '../scoring/preparePassage';
 import type { Span } from '../spokenForms/types';
 import { listIndexes } from '../text/ranges';
 
@@ -31,7 +32,7 @@ function listTextIndexes(matches: readonly Span[]): number[] {
 export function createPositionTracker(
   passage: Passage,
 ): (update: TranscriptUpdate) => TrackedPosition {
-  const { text, buildLattice } = createTextLattice(passage);
+  const { text, prepareTranscript } = preparePassage(passage);
   const findRun = createRunFinder(text);
   const buffer = createWordBuffer();
   const { start } = passage.wordRange;
@@ -42,7 +43,8 @@ export function createPositionTracker(
   let committedPosition: Position = { textEnd: 0, heardEnd: 0 };
 
   function alignWords(words: readonly string[]): Span[] {
-    const heard = buildLattice(words);
+    const prepared = prepareTranscript(words);
+    const { heard } = prepared;
     const matches: Span[] = [];
     let heardIndex = 0;
     while (heardIndex < heard.terms.length) {
@@ -50,7 +52,7 @@ export function createPositionTracker(
       matches.push(...run);
       heardIndex = run.at(-1)?.heardEnd ?? heardIndex + 1;
     }
-    return matches;
+    return matches.map((match) => restoreMatch(match, prepared));
   }
 
   /** Commits the first `olderCount` buffered words, or fewer if that would divide a match. */

@@ -73,6 +73,7 @@ describe('alignment', () => {
     ['all 25 guests', 'all twenty twenty five guests'],
     ['all 200 guests', 'all two hundred two hundred guests'],
     ['all 25 guests', 'all twenty um five guests'],
+    ['Ah, distinctly I remember', 'um ah distinctly I remember'],
     ['four score', 'testing one two three four score'],
     ['one two three four', 'one two seven three four five'],
   ])('scores "%s" 100 despite the extras in "%s"', (body, transcript) => {

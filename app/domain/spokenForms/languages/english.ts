@@ -17,6 +17,7 @@ export const ENGLISH: LanguageTable = {
   ordinalSuffix: /^(st|nd|rd|th)s?$/,
   hasDecimalComma: false,
   decimalPoint: 'point|dot',
+  hesitations: 'um|umm|uh|er|erm|ah|hmm',
   minus: 'minus|negative',
   conjunction: 'and',
   article: 'a|an',

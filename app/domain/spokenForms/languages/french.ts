@@ -26,6 +26,7 @@ export const FRENCH: LanguageTable = {
   ordinalSuffix: /^(°|(e|i?eme|me|er|e?re|n?de?)s?)$/,
   hasDecimalComma: true,
   decimalPoint: 'virgule|point',
+  hesitations: 'euh|hum',
   minus: 'moins',
   conjunction: 'et',
   rangeLink: 'à|au|et',

@@ -19,6 +19,7 @@ export const GERMAN: LanguageTable = {
   ordinalSuffix: /^(s?te[rsmn]?)?$/,
   hasDecimalComma: true,
   decimalPoint: 'komma|punkt',
+  hesitations: 'äh|ähm|hm',
   minus: 'minus',
   conjunction: 'und',
   regnalArticle: 'der|die|des|dem|den',

@@ -23,6 +23,7 @@ export const ITALIAN: LanguageTable = {
   ordinalSuffix: /^(°|(esim|m)?[oaie])$/,
   hasDecimalComma: true,
   decimalPoint: 'virgola|punto',
+  hesitations: 'eh|ehm',
   minus: 'meno',
   conjunction: 'e',
   rangeLink: 'a|al|e',

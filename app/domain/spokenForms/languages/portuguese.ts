@@ -36,6 +36,7 @@ export const PORTUGUESE: LanguageTable = {
   ordinalSuffix: /^(°|[oa]s?)$/,
   hasDecimalComma: true,
   decimalPoint: 'vírgula|ponto',
+  hesitations: 'ahn|hum',
   minus: 'menos',
   conjunction: 'e',
   rangeLink: 'a|até|e',

@@ -27,6 +27,7 @@ export const SPANISH: LanguageTable = {
   ordinalSuffix: /^(°|er|(er|[rdtmvn])?[oa]s?)$/,
   hasDecimalComma: true,
   decimalPoint: 'coma|punto|con',
+  hesitations: 'eh|em|mm',
   minus: 'menos',
   conjunction: 'y|con',
   rangeLink: 'a|al|hasta|y',

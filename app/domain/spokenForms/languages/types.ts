@@ -44,6 +44,8 @@ export interface LanguageTable {
   /** Whether the decimal mark is a comma, which decides the value of `1,500` and `1.500`. */
   hasDecimalComma: boolean;
   decimalPoint: Template;
+  /** Sounds that are left out of the alignment: "um". */
+  hesitations?: Template;
   minus?: Template;
   /** The "and" of "two dollars and five cents". */
   conjunction?: Template;
