@@ -1,17 +1,11 @@
 import { z } from 'zod';
 
 import { formatNumber } from '@/components/formatCount';
+import { slotInputSchema } from '@/components/slotInputSchema';
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH, textSchema } from '@/domain/records/text';
-import { parseSlotInput } from '@/domain/text/parseSlotInput';
 import { parseText } from '@/domain/text/parseText';
 
 const VISIBLE_CHARACTER = /[\p{L}\p{N}\p{P}\p{S}]/u;
-
-const SLOT_ERRORS = {
-  invalidFormat: 'Enter minutes, like 5, 2.5 or 2:30.',
-  tooShort: 'The shortest slot is 30 seconds.',
-  tooLong: 'The longest slot is 180 minutes.',
-};
 
 export function getBodyLengthError(body: string): string | undefined {
   if (body.length <= MAX_BODY_LENGTH) return undefined;
@@ -36,12 +30,7 @@ export const textFormSchema = z
       const message = getBodyError(body);
       if (message) context.addIssue(message);
     }),
-    slot: z.string().transform((input, context) => {
-      const result = parseSlotInput(input);
-      if (result.isValid) return result.slotSeconds;
-      context.addIssue(SLOT_ERRORS[result.cause]);
-      return null;
-    }),
+    slot: slotInputSchema,
     talkAt: textSchema.shape.talkAt,
     remindersOn: textSchema.shape.remindersOn,
     locale: textSchema.shape.locale,

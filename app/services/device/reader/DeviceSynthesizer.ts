@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { getLanguageCode } from '@/domain/text/getLanguageCode';
 
-import { deactivateAudioSession, setPlaybackCategory } from './audioSession';
+import { deactivateAudioSession, setPlaybackCategory } from '../audioSession';
 import { checkDeviceVoice } from './checkDeviceVoice';
 import { getFirstChunk } from './getFirstChunk';
 import type { Synthesizer, Utterance, UtteranceEvent } from '../../Synthesizer';

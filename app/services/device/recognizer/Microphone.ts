@@ -1,23 +1,11 @@
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
-import { Platform } from 'react-native';
 
+import { deactivateAudioSession } from '../audioSession';
 import { NativeSession, type SessionRequest } from './NativeSession';
 import { waitMs } from './timing';
 
 /** A teardown can follow `end`, and it would act on a session that started in between. */
 const TEARDOWN_DELAY_MS = 300;
-
-/** The library leaves the iOS audio session active, which keeps other apps' audio paused. */
-function deactivateAudioSession(): void {
-  if (Platform.OS !== 'ios') return;
-  try {
-    ExpoSpeechRecognitionModule.setAudioSessionActiveIOS(false, {
-      notifyOthersOnDeactivation: true,
-    });
-  } catch {
-    // iOS throws while audio is still running. The next `end` event deactivates it.
-  }
-}
 
 /** Owns the one native recognizer, which successive runs share. */
 export class Microphone {

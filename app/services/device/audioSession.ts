@@ -15,7 +15,7 @@ export function setPlaybackCategory(): void {
   );
 }
 
-/** Lets the audio of other apps resume. */
+/** Lets the audio of other apps resume. Neither speech library deactivates the session. */
 export function deactivateAudioSession(): void {
   configureAudioSession(() =>
     ExpoSpeechRecognitionModule.setAudioSessionActiveIOS(false, {
