@@ -16,3 +16,9 @@ div:has(> input[role='switch']) > div:nth-child(2) {
 .__expo_fast_refresh {
   display: none !important;
 }
+
+/* A covered screen keeps its layout, as on a phone. At zero height its lists render every item. */
+div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -21,6 +21,7 @@ export async function captureState({ page }: AppDriver, stateName: string): Prom
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(SETTLE_MS);
+      await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
       await page.screenshot({ path: `screenshots/${stateName}/${name}-${colorScheme}.png` });
     }
   }
