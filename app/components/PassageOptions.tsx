@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { BottomSheet, Button, RadioRow } from '@/design-system';
+import { BottomSheet, Button, RadioRow, useLayout } from '@/design-system';
 import type { Mastery } from '@/domain/records/mastery';
 import { getRangeLength } from '@/domain/text/ranges';
 import type { IndexRange, ParsedText } from '@/domain/text/types';
@@ -28,6 +28,7 @@ export function PassageOptions({
   label,
   onChange,
 }: PassageOptionsProps) {
+  const { isNarrow } = useLayout();
   const [isOpen, setIsOpen] = useState(false);
   // Undefined until the user changes the selection.
   const [draftRange, setDraftRange] = useState<IndexRange | null>();
@@ -53,7 +54,7 @@ export function PassageOptions({
         aria-label={`Passage: ${buttonLabel}`}
         variant="secondary"
         isCompact
-        trailingIcon="chevronDown"
+        trailingIcon={isNarrow ? undefined : 'chevronDown'}
         onPress={() => setIsOpen(true)}
       />
       <BottomSheet

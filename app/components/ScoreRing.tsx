@@ -5,7 +5,7 @@ import { type FillColor, ProgressRing, Text } from '@/design-system';
 const MIN_SUCCESS_PCT = 90;
 
 const RING_SIZES = {
-  small: { diameter: 56, strokeWidth: 6, textVariant: 'label' },
+  small: { diameter: 60, strokeWidth: 6, textVariant: 'label' },
   large: { diameter: 100, strokeWidth: 10, textVariant: 'cardTitle' },
 } as const;
 

@@ -8,6 +8,7 @@ export interface ControlGroup {
 
 export function createControlGroups({
   recognizer,
+  reader,
   billing,
   network,
   reminderScheduler,
@@ -41,6 +42,14 @@ export function createControlGroups({
         'Download needed': setFields(recognizer, { availability: 'downloadNeeded' }),
         Unavailable: setFields(recognizer, { availability: 'unavailable' }),
         'Check fails': setFields(recognizer, { availability: 'checkFailed' }),
+      },
+    },
+    {
+      title: 'Read-back voice',
+      options: {
+        Available: setFields(reader.engine, { voiceStatus: 'available', failure: null }),
+        Missing: setFields(reader.engine, { voiceStatus: 'unavailable', failure: null }),
+        Error: setFields(reader.engine, { voiceStatus: 'available', failure: 'error' }),
       },
     },
     {

@@ -1,7 +1,7 @@
 import { serializeBackup } from '@/domain/backup/serializeBackup';
 import type { TextArchive } from '@/domain/library/LibraryEntry';
 import { createEntry } from '@/domain/library/createEntry';
-import { addDays, toLocalDate } from '@/domain/scheduling/localDate';
+import { addDays, toInstant, toLocalDate } from '@/domain/scheduling/localDate';
 import type { Services } from '@/services/Services';
 import { getParsedText } from '@/stores/getParsedText';
 import { addMinutes } from 'date-fns/addMinutes';
@@ -31,7 +31,10 @@ export async function loadDemoLibrary(services: Services): Promise<void> {
       await saveTranscript(scratchStores, {
         textId,
         transcript: spokenWords.map(({ text }) => text).join(' '),
-        startedAt: addMinutes(subDays(now, daysAgo), runIndex),
+        startedAt: addMinutes(
+          toInstant(addDays(toLocalDate(now), -daysAgo), '19:00'),
+          10 * runIndex,
+        ),
       });
     }
   }

@@ -1,11 +1,11 @@
 import type { Recitation } from '@/domain/records/recitation';
+import { scoreRecitation } from '@/domain/scoring/scoreRecitation';
 import { estimateSpeakingSeconds } from '@/domain/text/estimateSpeakingSeconds';
 import { getSectionWordRange, listIndexes } from '@/domain/text/ranges';
 import type { IndexRange } from '@/domain/text/types';
 import type { Stores } from '@/stores/createStores';
 import { getParsedText } from '@/stores/getParsedText';
 
-import { scoreRecitation } from '@/domain/scoring/scoreRecitation';
 
 export interface TranscriptInput {
   textId: string;
