@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { PassageView } from '@/components/PassageView/PassageView';
 import { VISIBLE_WORD, type WordDisplay } from '@/components/PassageView/WordDisplay';
-import { Button, Card, spacing } from '@/design-system';
+import { Button, Card, spacing, useLayout, useScreenInsets } from '@/design-system';
 import { isRoundComplete } from '@/domain/practice/round';
 
 import { RoundSummary } from './RoundSummary';
@@ -33,6 +33,8 @@ interface PracticePassageProps {
 }
 
 export function PracticePassage({ practice, onRecite }: PracticePassageProps) {
+  const { isTwoPane } = useLayout();
+  const insets = useScreenInsets();
   const { round, previousRound } = practice;
   const { parsedText, wordRanges } = round.options;
   const previousSummary =
@@ -56,7 +58,7 @@ export function PracticePassage({ practice, onRecite }: PracticePassageProps) {
         header={previousSummary}
       />
       {practice.hasFailedSave && (
-        <Card style={styles.statusCard}>
+        <Card style={[styles.statusCard, isTwoPane && { marginBottom: insets.bottom }]}>
           <StatusRow icon="warning" color="red" title="Not saved yet" message="Free up some space.">
             <Button label="Try again" variant="secondary" isCompact onPress={practice.retrySave} />
           </StatusRow>
