@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { ReciteHiding } from '@/domain/recite/reciteHiding';
+import type { HidingMode } from '@/domain/records/fields';
 import type { IndexRange } from '@/domain/text/types';
 
 export type TabParamList = {
@@ -34,6 +35,8 @@ export type RootStackParamList = {
   Practice: PassageParams & {
     /** Ranges of line indexes. When set, Practice shows only these weak lines. */
     weakLineRanges?: IndexRange[];
+    /** Omitted for the mode that the text was last practiced in. */
+    initialMode?: HidingMode;
     startsWithTypedRecall?: boolean;
   };
   ReadBack: PassageParams;

@@ -34,6 +34,8 @@ export function usePractice(text: TextRecord, params: PracticeParams) {
     const { sectionRange = null, weakLineRanges = [], startsWithTypedRecall = false } = params;
     const selection = { sectionRange, weakLineRanges };
     const isTypedRecallOn = startsWithTypedRecall && canTypeRecall;
+    // `firstLetter` hides every word, so a recall step can count as clean recall.
+    const defaultMode = isTypedRecallOn ? 'firstLetter' : (text.lastHidingMode ?? DEFAULT_MODE);
     return createPracticeStore({
       selection,
       isTypedRecallOn,
@@ -42,8 +44,7 @@ export function usePractice(text: TextRecord, params: PracticeParams) {
         parsedText,
         locale: text.locale,
         wordRanges: getSelectedWordRanges(parsedText, selection),
-        // `firstLetter` hides every word, so a recall step can count as clean recall.
-        mode: isTypedRecallOn ? 'firstLetter' : (text.lastHidingMode ?? DEFAULT_MODE),
+        mode: params.initialMode ?? defaultMode,
         densityPct: DEFAULT_DENSITY_PCT,
         round: 1,
         seed: Date.now(),
