@@ -68,6 +68,9 @@ export const PassageBlock = memo(function PassageBlock({
           cluster={cluster}
           direction={run.direction}
           spaceWidth={spaceWidth}
+          precedesHighlight={
+            wordIndex !== undefined && getDisplay(wordIndex + 1).appearance === 'highlighted'
+          }
           isOutlined={wordIndex === outlinedWordIndex}
           textStyle={textStyle}
           onPressWord={onPressWord}
@@ -132,6 +135,7 @@ function arePropsEqual(
 
 /** Returns the block's tokens, with an ellipsis wherever the block cuts a line short. */
 function getDisplayedTokens({ tokens }: ParsedText, block: Block): Token[] {
+  const { start, end } = block.tokenRange;
   const ellipsis: Token = {
     kind: 'annotation',
     text: '…',
@@ -140,7 +144,7 @@ function getDisplayedTokens({ tokens }: ParsedText, block: Block): Token[] {
   };
   return [
     ...(block.startsInsideLine ? [ellipsis] : []),
-    ...tokens.slice(block.tokenRange.start, block.tokenRange.end),
+    ...tokens.slice(start, tokens[end - 1]?.kind === 'space' ? end - 1 : end),
     ...(block.endsInsideLine ? [ellipsis] : []),
   ];
 }

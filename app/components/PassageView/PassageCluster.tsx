@@ -17,6 +17,8 @@ interface PassageClusterProps extends WordDisplay {
   cluster: Cluster;
   direction: ClusterRun['direction'];
   spaceWidth: number;
+  /** Makes the trailing space part of the cluster, so that a highlight has no gaps. */
+  precedesHighlight: boolean;
   isOutlined: boolean;
   textStyle: PassageTextStyle;
   onPressWord: (wordIndex: number) => void;
@@ -27,6 +29,7 @@ export const PassageCluster = memo(function PassageCluster({
   cluster,
   direction,
   spaceWidth,
+  precedesHighlight,
   isOutlined,
   textStyle,
   onPressWord,
@@ -38,8 +41,8 @@ export const PassageCluster = memo(function PassageCluster({
 }: PassageClusterProps) {
   const colors = useColors();
   const { prefix, token, suffix, hasTrailingSpace } = cluster;
-  const trailingSpace =
-    direction === 'rtl' ? { paddingLeft: spaceWidth } : { paddingRight: spaceWidth };
+  const endSide = direction === 'rtl' ? 'Left' : 'Right';
+  const trailingSpace = { [`${precedesHighlight ? 'padding' : 'margin'}${endSide}`]: spaceWidth };
 
   const renderPunctuation = (punctuation: string) =>
     punctuation !== '' && (

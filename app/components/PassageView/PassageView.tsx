@@ -51,7 +51,11 @@ export function PassageView({
       ),
     [parsedText, wordRanges, showsContextLine],
   );
-  const { listRef, scrollTargetRefs, measureViewport } = useScrollToWord(blocks, scrollWordIndex);
+  const { listRef, scrollTargetRefs, measureViewport, cancelRecheck } = useScrollToWord(
+    blocks,
+    scrollWordIndex,
+    textStyle.fontSize,
+  );
   const pressWord = useStableCallback((wordIndex: number) => onPressWord?.(wordIndex));
 
   const renderBlock = ({ item: block }: { item: Block }) => {
@@ -85,6 +89,7 @@ export function PassageView({
         keyExtractor={(_block, index) => String(index)}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
+        onScrollBeginDrag={cancelRecheck}
         keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.content}
       />

@@ -2,7 +2,7 @@ import type { IndexRange, Line, Paragraph, ParsedText } from '@/domain/text/type
 
 /** Bounds the cost of rendering one list item. */
 const MAX_BLOCK_WORD_COUNT = 130;
-const MAX_CONTEXT_WORD_COUNT = 20;
+const MAX_CONTEXT_WORD_COUNT = 14;
 
 /** One item of the virtualized list: a line of verse, or adjacent sentences of one section. */
 export interface Block {
