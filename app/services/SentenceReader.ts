@@ -68,6 +68,8 @@ export class SentenceReader implements Reader {
       return;
     }
     playback.state = 'speaking';
+    // An engine can skip `start` for a sentence that it cannot pronounce.
+    playback.sentenceStartMs = performance.now();
     this.synthesizer.speak({ text, voice: playback.voice, rate: playback.options.rate }, (event) =>
       this.handleEvent(playback, text, event),
     );

@@ -116,6 +116,15 @@ describe('the repeat gap', () => {
     },
   );
 
+  it('lasts 1,500 ms after an utterance that is done without a start event', () => {
+    jest.advanceTimersByTime(60_000);
+    const { reader, request, synthesizer } = startReading({ hasRepeatGap: true });
+    const listener = jest.fn();
+    synthesizer.speak = (_utterance, emitEvent) => emitEvent({ type: 'done' });
+    reader.speak(request, listener);
+    expect(listener.mock.calls).toEqual([[{ type: 'gap', durationMs: 1_500 }]]);
+  });
+
   it('ends when hasRepeatGap is turned off', () => {
     const { synthesizer, updateOptions } = startReading({ hasRepeatGap: true });
     jest.advanceTimersByTime(2_100);

@@ -11,6 +11,12 @@ import type { Synthesizer, Utterance, UtteranceEvent } from '../../Synthesizer';
 /** A removed iOS voice and an Android engine that has shut down both fail without a callback. */
 const START_TIMEOUT_MS = 8_000;
 
+/** Speech can also stop without a callback: expo-speech does not report a system pause on iOS. */
+const WORD_TIMEOUT_MS = 20_000;
+
+/** An upper bound at rate 1, which covers digits and Chinese characters. */
+const MAX_CHARACTER_DURATION_MS = 500;
+
 /** Above 1, Apple's voices speed up about three times as much as the rate says. */
 const IOS_FAST_RATE_DIVISOR = 3;
 
@@ -45,25 +51,35 @@ export class DeviceSynthesizer implements Synthesizer {
     const endIndex = startIndex + chunk.length;
     const generation = this.startGeneration();
     const isCurrent = () => generation === this.generation;
-    const emitEvent: Listener = (event) => {
+    const emitLastEvent = (type: 'done' | 'interrupted' | 'error') => {
+      if (!isCurrent()) return;
+      this.startGeneration();
+      listener({ type });
+    };
+    const emitProgress = (event: UtteranceEvent, timeoutMs: number) => {
       if (!isCurrent()) return;
       clearTimeout(this.watchdog);
+      this.watchdog = setTimeout(() => emitLastEvent('interrupted'), timeoutMs);
       listener(event);
     };
+    // Some Android engines report no words, so the first timeout covers the whole chunk.
+    const chunkTimeoutMs =
+      WORD_TIMEOUT_MS + (chunk.length * MAX_CHARACTER_DURATION_MS) / utterance.rate;
+    const firstEvent: UtteranceEvent =
+      startIndex === 0 ? { type: 'start' } : { type: 'word', charIndex: startIndex };
 
-    this.watchdog = setTimeout(() => emitEvent({ type: 'error' }), START_TIMEOUT_MS);
+    this.watchdog = setTimeout(() => emitLastEvent('error'), START_TIMEOUT_MS);
     Speech.speak(chunk, {
       ...getVoiceOptions(utterance),
-      onStart: () =>
-        emitEvent(startIndex === 0 ? { type: 'start' } : { type: 'word', charIndex: startIndex }),
+      onStart: () => emitProgress(firstEvent, chunkTimeoutMs),
       onBoundary: ({ charIndex }: { charIndex: number }) =>
-        emitEvent({ type: 'word', charIndex: startIndex + charIndex }),
+        emitProgress({ type: 'word', charIndex: startIndex + charIndex }, WORD_TIMEOUT_MS),
       onDone: () => {
-        if (endIndex === utterance.text.length) emitEvent({ type: 'done' });
+        if (endIndex === utterance.text.length) emitLastEvent('done');
         else if (isCurrent()) this.speakChunk(utterance, endIndex, listener);
       },
-      onStopped: () => emitEvent({ type: 'interrupted' }),
-      onError: () => emitEvent({ type: 'error' }),
+      onStopped: () => emitLastEvent('interrupted'),
+      onError: () => emitLastEvent('error'),
     });
   }
 

@@ -6,8 +6,7 @@ import { getLanguageCode } from '@/domain/text/getLanguageCode';
 import { SpeechSupport } from '@modules/speech-support';
 
 import type { VoiceCheck } from '../../Synthesizer';
-import { raceActiveTimeout } from '../../raceActiveTimeout';
-import { createDeviceAppLifecycle } from '../createDeviceAppLifecycle';
+import { raceTimeout } from '../timing';
 
 const VOICE_LIST_TIMEOUT_MS = 8_000;
 
@@ -18,11 +17,7 @@ const PREMIUM_VOICE_PATTERN = /\bpremium\b/;
 
 /** Selects the best installed voice for `locale` that works without the network. */
 export async function checkDeviceVoice(locale: string): Promise<VoiceCheck> {
-  const voices = await raceActiveTimeout(
-    listUsableVoices().catch(() => null),
-    VOICE_LIST_TIMEOUT_MS,
-    createDeviceAppLifecycle(),
-  );
+  const voices = await raceTimeout(listUsableVoices(), VOICE_LIST_TIMEOUT_MS).catch(() => null);
   if (!voices) return { status: 'checkFailed' };
 
   const voice = selectVoice(voices, locale);

@@ -2,7 +2,7 @@ import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 
 import { deactivateAudioSession } from '../audioSession';
 import { NativeSession, type SessionRequest } from './NativeSession';
-import { waitMs } from './timing';
+import { waitMs } from '../timing';
 
 /** A teardown can follow `end`, and it would act on a session that started in between. */
 const TEARDOWN_DELAY_MS = 300;

@@ -7,8 +7,8 @@ import type { RecognitionPermission } from './RecognitionPermission';
 import { TranscriptAccumulator } from './TranscriptAccumulator';
 import { isCallActive, subscribeToCalls } from './callDetection';
 import { checkLocaleSupport } from './localeSupport';
-import { waitMs } from './timing';
 import type { RecognitionRequest, RecognizerErrorCause, RecognizerEvent } from '../../Recognizer';
+import { waitMs } from '../timing';
 
 /** Indexed by the count of consecutive failed sessions. One more failure ends the run. */
 const RESTART_DELAYS_MS = [0, 500, 1000, 2000];

@@ -15,6 +15,7 @@ export class TranscriptAccumulator {
   private lastGrowthAtMs = 0;
   /** Before iOS 18, an utterance's last revision arrives during the pause and is not marked final. */
   private wasRevisedInPause = false;
+  private hasResetAfterFinal = false;
 
   constructor(private readonly onSegment: (transcript: string, isFinal: boolean) => void) {}
 
@@ -34,9 +35,13 @@ export class TranscriptAccumulator {
     const isAfterPause = nowMs - this.lastGrowthAtMs >= PAUSE_MS;
     const context = {
       hasPaused: isAfterPause || this.wasRevisedInPause,
-      resetsAfterFinal: Platform.OS === 'android',
+      hasResetAfterFinal: this.hasResetAfterFinal,
+      isAndroid: Platform.OS === 'android',
     };
-    if (previous && startsNewSegment(previous, next, context)) this.closeSegment();
+    if (previous && startsNewSegment(previous, next, context)) {
+      if (previous.isFinal) this.hasResetAfterFinal = true;
+      this.closeSegment();
+    }
     this.wasRevisedInPause = isAfterPause && this.hasOpenSegment;
 
     const openTranscript = this.previous?.transcript ?? '';

@@ -4,8 +4,8 @@ import { Platform } from 'react-native';
 import { hasSameScript, resolveLocale } from '@/domain/languages/resolveLocale';
 import { SpeechSupport } from '@modules/speech-support';
 
-import { raceTimeout, waitMs } from './timing';
 import type { Recognizer } from '../../Recognizer';
+import { raceTimeout, waitMs } from '../timing';
 
 /** Below Android 13, the library uses a recognition service that may send audio to a server. */
 const MIN_ANDROID_API_LEVEL = 33;

@@ -58,6 +58,16 @@ export class MockSpeechEngine {
     return Promise.resolve();
   }
 
+  emitWord(charIndex: number): void {
+    const onBoundary = this.utterances.at(-1)?.options.onBoundary as (event: object) => void;
+    onBoundary({ charIndex });
+  }
+
+  /** An interrupted or crashed engine sends no further callback. */
+  stall(): void {
+    for (const timer of [...this.timersByUtterance.values()].flat()) clearTimeout(timer);
+  }
+
   configureAudioSession(call: string): void {
     this.calls.push(call);
     if (this.isAudioSessionBusy) throw new Error('The audio session is busy');

@@ -143,6 +143,37 @@ describe('failures', () => {
   });
 });
 
+describe('an utterance that stalls after it has started', () => {
+  function startStalledReading(sentence: string, rate: number) {
+    const reading = startReading([sentence], rate);
+    jest.advanceTimersByTime(START_DELAY_MS);
+    mockEngine.stall();
+    return reading;
+  }
+
+  it.each([
+    { elapsedMs: 19_999, expectedType: 'progress' },
+    { elapsedMs: 20_000, expectedType: 'interrupted' },
+  ])('has last event $expectedType $elapsedMs ms after a word', ({ elapsedMs, expectedType }) => {
+    const { events } = startStalledReading('Eins zwei.', 1);
+    mockEngine.emitWord(5);
+    jest.advanceTimersByTime(elapsedMs);
+    expect(events.at(-1)?.type).toBe(expectedType);
+  });
+
+  it.each([
+    { elapsedMs: 119_999, expectedType: 'boundary' },
+    { elapsedMs: 120_000, expectedType: 'interrupted' },
+  ])(
+    'has last event $expectedType after $elapsedMs ms of 100 slow characters without word events',
+    ({ elapsedMs, expectedType }) => {
+      const { events } = startStalledReading('Wort '.repeat(20), 0.5);
+      jest.advanceTimersByTime(elapsedMs);
+      expect(events.at(-1)?.type).toBe(expectedType);
+    },
+  );
+});
+
 describe('the audio session, which only iOS has', () => {
   it('gets the playback category before speech', () => {
     startReading();

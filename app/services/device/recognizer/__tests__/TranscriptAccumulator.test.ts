@@ -61,3 +61,38 @@ describe('TranscriptAccumulator', () => {
     ]);
   });
 });
+
+describe('successive segments with the same opening words', () => {
+  const DREAM = 'I have a dream';
+  const DREAM_TODAY = 'I have a dream today';
+
+  it.each<[string, Step[]]>([
+    ['a final', [{ final: DREAM_TODAY }, DREAM]],
+    ['a pause', [DREAM_TODAY, 2000, DREAM]],
+  ])('stay apart when a shorter partial follows %s', (_, steps) => {
+    expect(accumulateSegments(steps)).toEqual([DREAM_TODAY, DREAM]);
+  });
+
+  it.each([
+    [DREAM, DREAM],
+    [DREAM, DREAM_TODAY],
+    ['Never', 'Never give in'],
+  ])('keep "%s" and "%s" apart after an earlier reset', (final, partial) => {
+    const steps = [{ final: 'And so my friends' }, { final }, partial];
+
+    expect(accumulateSegments(steps)).toEqual(['And so my friends', final, partial]);
+  });
+
+  it('keep a refrain that arrives in one partial on Android', () => {
+    setPlatform('android');
+
+    expect(accumulateSegments([{ final: DREAM }, DREAM])).toEqual([DREAM, DREAM]);
+  });
+
+  it('merge when a long partial extends a final after an earlier reset', () => {
+    const final = 'I have a dream that one day this nation';
+    const steps = [{ final: 'And so my friends' }, { final }, `${final} will`];
+
+    expect(accumulateSegments(steps)).toEqual(['And so my friends', `${final} will`]);
+  });
+});

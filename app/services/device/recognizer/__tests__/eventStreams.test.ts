@@ -111,6 +111,15 @@ describe('native event streams', () => {
       { type: 'result', transcript: FIRST_LINE, isFinal: true },
       { type: 'end' },
     ]);
+  });
+
+  it('closes the microphone 3 s after a stop that gets no reply', async () => {
+    const { library, recognizer } = await startListening();
+    library.stop.mockImplementation(() => undefined);
+
+    recognizer.stop();
+    await jest.advanceTimersByTimeAsync(3000);
+
     expect(library.isMicrophoneOpen).toBe(false);
   });
 

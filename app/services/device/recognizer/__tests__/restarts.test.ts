@@ -32,7 +32,7 @@ describe('restarting', () => {
     [1600, 3],
     [3649, 3],
     [3650, 4],
-  ])('backs off so that %d ms of failures hold %d starts', async (elapsedMs, startCount) => {
+  ])('backs off: after %d ms of failures, startCount is %d', async (elapsedMs, startCount) => {
     const { library, requestRun } = setUpRecognizer();
     library.startErrorCodes = ['busy', 'busy', 'busy'];
     requestRun();
@@ -123,6 +123,14 @@ describe('a call on Android', () => {
       { type: 'error', cause: 'interrupted' },
       { type: 'end' },
     ]);
+  });
+
+  it('closes the microphone', async () => {
+    const { library, getAudioMode, startRun } = setUpRecognizer();
+    await startRun();
+    getAudioMode.mockReturnValue(2);
+    await jest.advanceTimersByTimeAsync(500);
+
     expect(library.isMicrophoneOpen).toBe(false);
   });
 
