@@ -103,8 +103,10 @@ export function createCheckoutStore(dependencies: Dependencies) {
     const request = billing.purchase(planId).catch((): PurchaseResult => ({ status: 'failed' }));
     if ((await raceActiveTimeout(request, STORE_TIMEOUT_MS, appLifecycle)) === null) {
       setStatus('rechecking');
-      const recheck = recheckOwnership(planId, 'failed');
-      setStatus(await Promise.race([recheck, request.then(() => 'rechecking' as const)]));
+      // The store's own result ends the check early, and is settled below.
+      const storeAnswer = request.then(() => null);
+      const timeoutOutcome = await Promise.race([recheckOwnership(planId, 'failed'), storeAnswer]);
+      if (timeoutOutcome) setStatus(timeoutOutcome);
     }
     setStatus(await settlePurchase(planId, await request));
   }

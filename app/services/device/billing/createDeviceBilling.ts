@@ -2,8 +2,9 @@ import { Linking, Platform } from 'react-native';
 
 import { type Entitlement, PLAN_IDS, type PlanId } from '@/domain/records/entitlement';
 import type { BillingService, Offer, PurchaseResult } from '@/services/BillingService';
-import { StoreBilling, type StorePurchase } from '@modules/store-billing';
+import { StoreBilling } from '@modules/store-billing';
 
+import { RecentPurchases } from './RecentPurchases';
 import { grantPurchases } from './grantPurchases';
 import { PRODUCTS } from './products';
 import { queryOffer } from './queryOffer';
@@ -12,11 +13,15 @@ const APP_STORE_SUBSCRIPTIONS_URL = 'https://apps.apple.com/account/subscription
 const PLAY_SUBSCRIPTIONS_URL = 'https://play.google.com/store/account/subscriptions';
 
 export function createDeviceBilling(): BillingService {
+  const recentPurchases = new RecentPurchases();
   return {
     getOffers,
-    purchase: purchasePlan,
-    restore: Platform.OS === 'ios' ? restoreFromAppStore : getEntitlement,
-    getEntitlement,
+    purchase: (planId) => purchasePlan(planId, recentPurchases),
+    restore: () =>
+      Platform.OS === 'ios'
+        ? restoreFromAppStore(recentPurchases)
+        : getEntitlement(recentPurchases),
+    getEntitlement: () => getEntitlement(recentPurchases),
     openManagement,
     subscribe: (listener) => {
       const subscription = StoreBilling.addListener('onPurchasesChanged', listener);
@@ -30,33 +35,31 @@ async function getOffers(): Promise<Offer[]> {
   return selections.flatMap((selection) => selection?.offer ?? []);
 }
 
-async function purchasePlan(planId: PlanId): Promise<PurchaseResult> {
+async function purchasePlan(
+  planId: PlanId,
+  recentPurchases: RecentPurchases,
+): Promise<PurchaseResult> {
   // Queried again because a stale offer token makes the purchase fail on Android.
   const selection = await queryOffer(planId).catch(() => null);
   if (!selection) return { status: 'unreachable' };
 
   const { id, type } = PRODUCTS[planId];
   const result = await StoreBilling.purchase(id, type, selection.offerToken).catch(() => null);
-  if (!result) return { status: 'failed' };
-  if (result.outcome === 'cancelled' || result.outcome === 'pending') {
-    return { status: result.outcome };
-  }
-  return verifyPurchase(id, result.purchases ?? []);
-}
+  if (result?.outcome === 'pending') return { status: 'pending' };
+  if (result?.purchases) recentPurchases.recordPurchases(result.purchases);
 
-/** `newPurchases` alone can prove the sale, since the ownership query may lag or fail. */
-async function verifyPurchase(
-  productId: string,
-  newPurchases: StorePurchase[],
-): Promise<PurchaseResult> {
-  const purchases = [...newPurchases, ...(await StoreBilling.getPurchases().catch(() => []))];
-  const state = purchases.find((purchase) => purchase.productId === productId)?.state;
+  // Either list can prove a sale: the query may lag or fail, and an error can follow a payment.
+  const queriedPurchases = await StoreBilling.getPurchases().catch(() => []);
+  const purchases = [...(result?.purchases ?? []), ...queriedPurchases];
+  const state = purchases.find(({ productId }) => productId === id)?.state;
   if (state === 'purchased') return { status: 'ok', entitlement: grantPurchases(purchases) };
-  return { status: state === 'pending' ? 'pending' : 'unverified' };
+  if (state === 'pending' || state === 'unverified') return { status: state };
+  if (!result) return { status: 'failed' };
+  return { status: result.outcome === 'cancelled' ? 'cancelled' : 'unverified' };
 }
 
-async function getEntitlement(): Promise<Entitlement> {
-  const purchases = await StoreBilling.getPurchases();
+async function getEntitlement(recentPurchases: RecentPurchases): Promise<Entitlement> {
+  const purchases = recentPurchases.mergePurchases(await StoreBilling.getPurchases());
   const entitlement = grantPurchases(purchases);
   const unverifiedPurchase = purchases.find((purchase) => purchase.state === 'unverified');
   // An unverified transaction proves neither ownership nor expiry, so it is not an answer.
@@ -66,16 +69,16 @@ async function getEntitlement(): Promise<Entitlement> {
   return entitlement;
 }
 
-async function restoreFromAppStore(): Promise<Entitlement> {
+async function restoreFromAppStore(recentPurchases: RecentPurchases): Promise<Entitlement> {
   try {
     await StoreBilling.syncPurchases();
   } catch (error) {
     // Without a sync, local transactions can prove ownership but not its absence.
-    const localEntitlement = await getEntitlement();
+    const localEntitlement = await getEntitlement(recentPurchases);
     if (localEntitlement.active) return localEntitlement;
     throw error;
   }
-  return getEntitlement();
+  return getEntitlement(recentPurchases);
 }
 
 async function openManagement(): Promise<void> {

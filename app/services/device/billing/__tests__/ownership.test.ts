@@ -50,15 +50,21 @@ describe('getEntitlement', () => {
     expect(await billing.getEntitlement()).toMatchObject({ plan: 'free', active: false });
   });
 
-  it.each(['pending', 'suspended'] as const)(
-    'neither grants nor acknowledges a %s purchase',
-    async (state) => {
+  describe.each(['pending', 'suspended'] as const)('with a %s purchase', (state) => {
+    beforeEach(() => {
       StoreBilling.getPurchases.mockResolvedValue([{ ...UNACKNOWLEDGED_YEARLY, state }]);
+    });
 
+    it('grants no plan', async () => {
       expect((await billing.getEntitlement()).active).toBe(false);
+    });
+
+    it('does not acknowledge it', async () => {
+      await billing.getEntitlement();
+
       expect(StoreBilling.acknowledgePurchase).not.toHaveBeenCalled();
-    },
-  );
+    });
+  });
 
   it('ignores an unknown productId', async () => {
     StoreBilling.getPurchases.mockResolvedValue([{ ...YEARLY, productId: 'heartsay.tip' }]);

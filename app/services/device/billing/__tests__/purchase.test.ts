@@ -1,3 +1,4 @@
+import type { BillingService } from '@/services/BillingService';
 import type { StorePurchase, StorePurchaseResult } from '@modules/store-billing';
 
 import { createDeviceBilling } from '../createDeviceBilling';
@@ -5,11 +6,15 @@ import { resetStoreBilling, StoreBilling } from './mockStoreBilling';
 
 jest.mock('@modules/store-billing', () => jest.requireActual<object>('./mockStoreBilling'));
 
-const billing = createDeviceBilling();
-
 const LIFETIME: StorePurchase = { productId: 'heartsay.lifetime', state: 'purchased' };
 
-beforeEach(resetStoreBilling);
+let billing: BillingService;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  resetStoreBilling();
+  billing = createDeviceBilling();
+});
 
 describe('purchase', () => {
   it.each<[string, string, StorePurchaseResult]>([
@@ -53,6 +58,23 @@ describe('purchase', () => {
     expect(await billing.purchase('lifetime')).toEqual({ status: 'failed' });
   });
 
+  it.each(['pending', 'unverified'] as const)(
+    'maps a store error to status %s when the query returns a purchase in that state',
+    async (state) => {
+      StoreBilling.purchase.mockRejectedValue(new Error('responseCode 6'));
+      StoreBilling.getPurchases.mockResolvedValue([{ ...LIFETIME, state }]);
+
+      expect(await billing.purchase('lifetime')).toEqual({ status: state });
+    },
+  );
+
+  it('maps a cancellation to status pending when the query returns a pending payment', async () => {
+    StoreBilling.purchase.mockResolvedValue({ outcome: 'cancelled' });
+    StoreBilling.getPurchases.mockResolvedValue([{ ...LIFETIME, state: 'pending' }]);
+
+    expect(await billing.purchase('lifetime')).toEqual({ status: 'pending' });
+  });
+
   it('maps an error before the sheet opens to status unreachable', async () => {
     StoreBilling.getOffers.mockRejectedValue(new Error('responseCode 2'));
 
@@ -87,5 +109,19 @@ describe('purchase', () => {
     await billing.purchase('lifetime');
 
     expect(StoreBilling.acknowledgePurchase.mock.calls).toEqual([['token-1']]);
+  });
+});
+
+describe('an ownership query that omits a completed purchase', () => {
+  it.each([
+    [119_999, 'lifetime'],
+    [120_000, 'free'],
+  ])('%i ms after the purchase gives plan %s', async (elapsedMs, expectedPlan) => {
+    StoreBilling.purchase.mockResolvedValue({ outcome: 'completed', purchases: [LIFETIME] });
+    await billing.purchase('lifetime');
+
+    jest.advanceTimersByTime(elapsedMs);
+
+    expect((await billing.getEntitlement()).plan).toBe(expectedPlan);
   });
 });
