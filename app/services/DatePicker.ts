@@ -15,5 +15,5 @@ export interface InlineDatePickerProps extends DatePickerOptions {
 /** The platform's own picker: a view to place in a sheet on iOS, and a dialog on Android. */
 export type DatePicker =
   | { kind: 'inline'; Control: ComponentType<InlineDatePickerProps> }
-  /** `open` resolves to null when the user dismisses the dialog. */
+  /** `open` resolves to null when the dialog is dismissed or fails to open. */
   | { kind: 'dialog'; open: (options: DatePickerOptions) => Promise<Date | null> };

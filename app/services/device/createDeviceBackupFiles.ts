@@ -5,9 +5,10 @@ import { shareAsync } from 'expo-sharing';
 import type { BackupFiles } from '../BackupFiles';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
+/** expo-document-picker copies each picked file here and never deletes it. */
+const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
-/** The receiver may still be reading when the share sheet closes, so exports go at next launch. */
-function deletePreviousExports(directory: Directory): void {
+function deleteDirectory(directory: Directory): void {
   try {
     if (directory.exists) directory.delete();
   } catch {
@@ -17,7 +18,9 @@ function deletePreviousExports(directory: Directory): void {
 
 export function createDeviceBackupFiles(): BackupFiles {
   const exportDirectory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
-  deletePreviousExports(exportDirectory);
+  // Deleted at launch, because a receiver may still be reading when the share sheet closes.
+  deleteDirectory(exportDirectory);
+  deleteDirectory(new Directory(Paths.cache, PICKER_DIRECTORY_NAME));
 
   return {
     shareFile: async ({ name, content }, anchor) => {

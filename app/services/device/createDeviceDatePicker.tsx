@@ -20,6 +20,7 @@ export function openDatePickerDialog(options: DatePickerOptions): Promise<Date |
       ...options,
       onValueChange: (_event, value) => resolve(value),
       onDismiss: () => resolve(null),
+      onError: () => resolve(null),
     });
   });
 }

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { createDeviceBackupFiles } from '../createDeviceBackupFiles';
@@ -81,6 +81,17 @@ describe('pickFile', () => {
     stubPickedFile('12345');
 
     expect(await createDeviceBackupFiles().pickFile()).toMatchObject({ sizeBytes: 5 });
+  });
+
+  it("deletes the picker's copy at the next launch", () => {
+    const pickerDirectory = new Directory(Paths.cache, 'DocumentPicker');
+    pickerDirectory.create();
+    const copiedFile = new File(pickerDirectory, 'picked.json');
+    copiedFile.write('{}');
+
+    createDeviceBackupFiles();
+
+    expect(copiedFile.exists).toBe(false);
   });
 
   it('reads the content on request', async () => {

@@ -38,6 +38,14 @@ it('resolves a dismissed dialog to null', async () => {
   await expect(openDatePickerDialog({ mode: 'date', value: INITIAL_DATE })).resolves.toBeNull();
 });
 
+it('resolves a dialog that fails to open to null', async () => {
+  jest
+    .mocked(DateTimePickerAndroid.open)
+    .mockImplementation(({ onError }) => onError?.(new Error('E_NO_ACTIVITY')));
+
+  await expect(openDatePickerDialog({ mode: 'date', value: INITIAL_DATE })).resolves.toBeNull();
+});
+
 it('reports the date picked in the inline control', () => {
   const onChange = jest.fn();
   render(
