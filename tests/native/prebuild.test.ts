@@ -128,6 +128,15 @@ describe('the generated Android project', () => {
   });
 });
 
+describe('the development build', () => {
+  it.each([INFO_PLIST, ANDROID_MANIFEST])(
+    "registers the URL scheme of the dev server's QR code in %s",
+    (filePath) => {
+      expect(readOutput(filePath)).toContain('exp+heartsay');
+    },
+  );
+});
+
 describe('the generated images', () => {
   it.each([
     'ios/Heartsay/Images.xcassets/AppIcon.appiconset/App-Icon-1024x1024@1x.png',
