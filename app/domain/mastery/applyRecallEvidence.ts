@@ -1,11 +1,15 @@
 import { getKeyedLines } from './getKeyedLines';
-import { getStartOfDayState, isMostlyRecalled } from './lineState';
+import { getStartOfDayState, hasTestedWord, isMostlyRecalled } from './lineState';
 import type { LocalDate } from '../records/fields';
 import { type Mastery, WORD_OUTCOME } from '../records/mastery';
+import { compareIsoValues } from '../scheduling/localDate';
 import type { IndexRange, ParsedText } from '../text/types';
 
 /** A pass over more sections than this is a read-through: it learns only the lines it recalls. */
 export const MAX_STUDIED_SECTION_COUNT = 4;
+/** With `MAX_REMOVED_LINE_COUNT`, bounds the record. Android cannot read a value over 2 MB. */
+const MAX_DAILY_ATTEMPT_COUNT = 20;
+const MAX_REMOVED_LINE_COUNT = 200;
 
 /** All indexes are word indexes in the whole text. */
 export interface RecallEvidence {
@@ -30,10 +34,25 @@ function listWordOutcomes(wordCount: number, evidence: RecallEvidence): string[]
   return outcomes;
 }
 
-/**
- * Records one attempt on each practiced line. Entries of lines that are no longer in the text are
- * kept, so undoing an edit restores their mastery.
- */
+/** An earlier attempt that tested no word has no effect on the line's state, so it is dropped. */
+function appendAttempt(attempts: readonly string[], attempt: string): string[] {
+  return [...attempts.filter(hasTestedWord), attempt].slice(-MAX_DAILY_ATTEMPT_COUNT);
+}
+
+/** Of the lines that edits removed, keeps those practiced last, so that an undo restores them. */
+function pruneRemovedLines({ lines }: Mastery, parsedText: ParsedText): Mastery['lines'] {
+  const currentKeys = new Set(getKeyedLines(parsedText).map(({ key }) => key));
+  const entries = Object.entries(lines);
+  const removedEntries = entries
+    .filter(([key]) => !currentKeys.has(key))
+    .sort(([, first], [, second]) => compareIsoValues(second.practicedOn, first.practicedOn));
+  return Object.fromEntries([
+    ...entries.filter(([key]) => currentKeys.has(key)),
+    ...removedEntries.slice(0, MAX_REMOVED_LINE_COUNT),
+  ]);
+}
+
+/** Records one attempt on each practiced line. */
 export function applyRecallEvidence(
   mastery: Mastery,
   { parsedText, evidence, today }: EvidenceInput,
@@ -46,7 +65,7 @@ export function applyRecallEvidence(
   );
   const sectionCount = new Set(practicedLines.map(({ sectionIndex }) => sectionIndex)).size;
 
-  const lines = { ...mastery.lines };
+  const lines = pruneRemovedLines(mastery, parsedText);
   for (const { key, wordRange } of practicedLines) {
     const previous = lines[key];
     const attempt = outcomes.slice(wordRange.start, wordRange.end).join('');
@@ -54,7 +73,7 @@ export function applyRecallEvidence(
     lines[key] = {
       learnedOn: previous?.learnedOn ?? (isLearned ? today : null),
       practicedOn: today,
-      attempts: previous?.practicedOn === today ? [...previous.attempts, attempt] : [attempt],
+      attempts: appendAttempt(previous?.practicedOn === today ? previous.attempts : [], attempt),
       startState: getStartOfDayState(previous, today),
     };
   }

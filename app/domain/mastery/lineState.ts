@@ -27,6 +27,10 @@ function countOutcomes(attempt: string) {
   return { testedCount, missCount: findOffsets(attempt, WORD_OUTCOME.missed).length };
 }
 
+export function hasTestedWord(attempt: string): boolean {
+  return countOutcomes(attempt).testedCount > 0;
+}
+
 export function isMostlyRecalled(attempt: string): boolean {
   const { testedCount, missCount } = countOutcomes(attempt);
   return testedCount - missCount > attempt.length / 2;
