@@ -1,4 +1,4 @@
-import { toLocalDate } from './localDate';
+import { addDays, toLocalDate } from './localDate';
 import { replayDay } from './reviewState';
 import { getEndedAt } from './wholeTextRuns';
 import type { LocalDate } from '../records/fields';
@@ -58,7 +58,9 @@ export function applyRecitationGrade(
   }
 
   const date = toLocalDate(getEndedAt(recitation));
-  const entry = lastEntry?.date === date ? lastEntry : createLogEntry(schedule, date);
+  // After travel to the west, the day that was graded last can be tomorrow in the new time zone.
+  const isDayGraded = lastEntry?.date === date || lastEntry?.date === addDays(date, 1);
+  const entry = isDayGraded ? lastEntry : createLogEntry(schedule, date);
   const recitationGrades = [...entry.recitationGrades, newGrade];
   return applyLogEntry(schedule, { ...entry, recitationGrades }, talkAt);
 }

@@ -1,5 +1,5 @@
-import { formatCountdown, getCountdown, isTalkDone } from './countdown';
-import { addDays, toInstant } from './localDate';
+import { compareTalkDates, formatCountdown, getCountdown, isTalkDone } from './countdown';
+import { addDays, toInstant, toLocalDate } from './localDate';
 import { getNextReviewDate, type ScheduledText } from './reviewQueue';
 import type { LocalDate } from '../records/fields';
 import type { TextRecord } from '../records/text';
@@ -7,6 +7,8 @@ import type { TextRecord } from '../records/text';
 /** iOS keeps at most 64 pending notifications. */
 const MAX_REMINDER_COUNT = 60;
 const DAYS_BEFORE_TALK = [7, 3, 1];
+/** A review stays due until it is done, so its reminder repeats this many days later. */
+const DAYS_AFTER_REVIEW = [1, 2, 3, 4, 5, 6, 7];
 
 export interface Reminder {
   /** `<textId>:<local date>` */
@@ -42,6 +44,11 @@ function listReminderDates(item: RemindedText, { reminderHour, now }: ReminderOp
   return [...new Set(dates)];
 }
 
+function listRepeatDates(item: RemindedText, now: Date): LocalDate[] {
+  const reviewDate = getNextReviewDate(item, now);
+  return reviewDate ? DAYS_AFTER_REVIEW.map((dayCount) => addDays(reviewDate, dayCount)) : [];
+}
+
 function createReminder({ text, schedule }: RemindedText, date: LocalDate, reminderHour: number) {
   const triggerAt = getTriggerAt(date, reminderHour);
   const prompt = schedule.dueAt <= date ? 'Time for a review.' : 'Got time for a run-through?';
@@ -51,20 +58,42 @@ function createReminder({ text, schedule }: RemindedText, date: LocalDate, remin
   return { id: `${text.id}:${date}`, textId: text.id, triggerAt, title: text.title, body };
 }
 
-/** Returns every reminder that should be pending at `now`, soonest first. */
+/** Leaves out the dates whose reminder would be in the past or after the talk. */
+function createReminders(
+  item: RemindedText,
+  dates: LocalDate[],
+  { reminderHour, now }: ReminderOptions,
+): Reminder[] {
+  return dates
+    .map((date) => createReminder(item, date, reminderHour))
+    .filter(({ triggerAt }) => triggerAt > now && !isTalkDone(item.text.talkAt, triggerAt));
+}
+
+/**
+ * Returns every reminder that should be pending at `now`, soonest first. A day without any other
+ * reminder gets one repeat, for the overdue text with the nearest talk.
+ */
 export function computeReminders(
   items: readonly RemindedText[],
   options: ReminderOptions,
 ): Reminder[] {
-  return items
+  const remindedItems = items
     .filter(({ text }) => text.remindersOn)
-    .flatMap((item) =>
-      listReminderDates(item, options)
-        .map((date) => createReminder(item, date, options.reminderHour))
-        .filter(
-          ({ triggerAt }) => triggerAt > options.now && !isTalkDone(item.text.talkAt, triggerAt),
-        ),
-    )
+    .sort((first, second) => compareTalkDates(first.text.talkAt, second.text.talkAt));
+  const reminders = remindedItems.flatMap((item) =>
+    createReminders(item, listReminderDates(item, options), options),
+  );
+
+  const remindedDates = new Set(reminders.map(({ triggerAt }) => toLocalDate(triggerAt)));
+  for (const item of remindedItems) {
+    const dates = listRepeatDates(item, options.now).filter((date) => !remindedDates.has(date));
+    for (const reminder of createReminders(item, dates, options)) {
+      reminders.push(reminder);
+      remindedDates.add(toLocalDate(reminder.triggerAt));
+    }
+  }
+
+  return reminders
     .sort((first, second) => first.triggerAt.getTime() - second.triggerAt.getTime())
     .slice(0, MAX_REMINDER_COUNT);
 }

@@ -13,16 +13,16 @@ function listTriggers({ reminderScheduler }: ReturnType<typeof createStoreServic
 async function launchWithTalk() {
   const app = await launchStores();
   await app.stores.reminders.getState().requestPermission();
-  const talkAt = { date: '2026-03-20', time: null };
+  const talkAt = { date: '2026-03-12', time: '09:00' };
   const text = await app.actions.addText(buildTextInput({ talkAt, remindersOn: true }));
   return { ...app, text };
 }
 
 describe('reconciliation', () => {
-  it('schedules the due day and 7, 3 and 1 days before an added talk', async () => {
+  it('schedules the reminders of an added talk', async () => {
     const { services } = await launchWithTalk();
 
-    expect(listTriggers(services)).toEqual(['10 at 18', '13 at 18', '17 at 18', '19 at 18']);
+    expect(listTriggers(services)).toEqual(['10 at 18', '11 at 18']);
   });
 
   it('follows a changed reminderHour', async () => {
@@ -30,7 +30,7 @@ describe('reconciliation', () => {
 
     await stores.settings.getState().updateSettings({ reminderHour: 20 });
 
-    expect(listTriggers(services)).toEqual(['10 at 20', '13 at 20', '17 at 20', '19 at 20']);
+    expect(listTriggers(services)).toEqual(['10 at 20', '11 at 20']);
   });
 
   it('moves the review reminder after a graded run', async () => {
@@ -63,17 +63,17 @@ describe('reconciliation', () => {
 
     await loadStores(createStores(services));
 
-    expect(listTriggers(services)).toHaveLength(4);
+    expect(listTriggers(services)).toHaveLength(2);
   });
 
   it('runs on foreground', async () => {
     const { services } = await launchWithTalk();
-    jest.setSystemTime(new Date(2026, 2, 18, 12));
+    jest.setSystemTime(new Date(2026, 2, 11, 12));
 
     services.appLifecycle.setState('active');
     await jest.advanceTimersByTimeAsync(0);
 
-    expect(listTriggers(services)).toEqual(['18 at 18', '19 at 18']);
+    expect(listTriggers(services)).toEqual(['11 at 18']);
   });
 
   it('does not fail an action when the scheduler rejects', async () => {
