@@ -7,7 +7,7 @@ import type { TextRecord } from '@/domain/records/text';
 import type { RecordDatabase } from './RecordDatabase';
 import { encodeChanges, type StoredChanges } from './encodeChanges';
 import { findOrphanKeys } from './findOrphanKeys';
-import type { RecordType } from './recordCodec';
+import { encodeValidatedRecord, type RecordType } from './recordCodec';
 import { buildKey, parseKey } from './recordKeys';
 import * as types from './recordTypes';
 
@@ -66,7 +66,8 @@ export class LibraryStorage {
 
   /**
    * An imported history can exceed the size of one value, so it cannot be one transaction. Each
-   * record is written after those that it refers to, and the text last.
+   * record is written after those that it refers to, and the text last. The history in `changes`
+   * must come from `parseBackup`, because it is not validated again.
    */
   async writeImport(local: TextArchive, changes: TextArchive): Promise<void> {
     const { text, schedule, mastery, revisions, timedRuns, practiceSessions } = changes;
@@ -111,9 +112,8 @@ export class LibraryStorage {
   }
 
   private async writeUnordered(textId: string, changes: StoredChanges): Promise<void> {
-    await Promise.all(
-      encodeChanges(textId, changes).map((item) => this.database.writeItems([item])),
-    );
+    const items = encodeChanges(textId, changes, encodeValidatedRecord);
+    await Promise.all(items.map((item) => this.database.writeItems([item])));
   }
 
   private async addStoredChildren(entries: readonly LibraryEntry[], keys: readonly string[]) {

@@ -10,11 +10,17 @@ export interface StoredChanges extends RecordChanges {
   usage?: Usage;
 }
 
-function encodeOne<T>(type: RecordType<T>, record: T | undefined, ...ids: string[]): StorageItem[] {
-  return record === undefined ? [] : [[buildKey(type, ...ids), encodeRecord(type, record)]];
-}
-
-export function encodeChanges(textId: string, changes: StoredChanges): StorageItem[] {
+export function encodeChanges(
+  textId: string,
+  changes: StoredChanges,
+  encodeValue = encodeRecord,
+): StorageItem[] {
+  const encodeOne = <T>(
+    type: RecordType<T>,
+    record: T | undefined,
+    ...ids: string[]
+  ): StorageItem[] =>
+    record === undefined ? [] : [[buildKey(type, ...ids), encodeValue(type, record)]];
   const encodeMany = <T extends { id: string }>(type: RecordType<T>, records: readonly T[] = []) =>
     records.flatMap((record) => encodeOne(type, record, textId, record.id));
 

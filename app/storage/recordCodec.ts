@@ -14,9 +14,14 @@ function getCurrentVersion({ migrations = [] }: RecordType<unknown>): number {
   return migrations.length + 1;
 }
 
+/** For a `record` that is the output of `type.schema`. */
+export function encodeValidatedRecord<T>(type: RecordType<T>, record: T): string {
+  return JSON.stringify({ version: getCurrentVersion(type), data: record });
+}
+
 /** Throws for an invalid `record`, so that nothing is stored that cannot be read back. */
 export function encodeRecord<T>(type: RecordType<T>, record: T): string {
-  return JSON.stringify({ version: getCurrentVersion(type), data: type.schema.parse(record) });
+  return encodeValidatedRecord(type, type.schema.parse(record));
 }
 
 /** Returns null when `value` is malformed, fails the schema or has a newer version. */

@@ -9,3 +9,11 @@ export function getParsedText({ body }: { body: string }): ParsedText {
   parsedTextsByBody.set(body, parsedText);
   return parsedText;
 }
+
+/** Evicts every parsed body that is not one of `bodies`. */
+export function retainParsedTexts(bodies: readonly string[]): void {
+  const retainedBodies = new Set(bodies);
+  for (const body of parsedTextsByBody.keys()) {
+    if (!retainedBodies.has(body)) parsedTextsByBody.delete(body);
+  }
+}

@@ -9,6 +9,7 @@ import type { TextRecord } from '@/domain/records/text';
 import type { SharedFile } from '@/services/BackupFiles';
 
 import { createTaskQueue } from './createTaskQueue';
+import { retainParsedTexts } from './getParsedText';
 import type { LibraryContext, LibraryDependencies } from './library/LibraryContext';
 import { exportBackup, importBackup, type ImportReport } from './library/backupActions';
 import {
@@ -81,7 +82,10 @@ export function createLibraryStore(dependencies: LibraryDependencies) {
     const context: LibraryContext = {
       ...dependencies,
       getEntries: () => get().entries,
-      setEntries: (entries) => set({ entries }),
+      setEntries: (entries) => {
+        retainParsedTexts([...entries.values()].map(({ text }) => text.body));
+        set({ entries });
+      },
     };
 
     function updateUnreadableCount(): void {

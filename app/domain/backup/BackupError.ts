@@ -19,9 +19,13 @@ export class BackupError extends Error {
 
   constructor(
     readonly reason: keyof typeof USER_MESSAGES,
-    detail?: string,
+    readonly detail?: string,
+    /** The title of the text that is `invalid`, if it is known. */
+    textTitle?: string,
   ) {
     super(`Backup refused with reason ${reason}${detail ? `: ${detail}` : ''}`);
-    this.userMessage = USER_MESSAGES[reason];
+    this.userMessage = textTitle
+      ? `Part of “${textTitle}” in this backup is missing or damaged. Try another copy.`
+      : USER_MESSAGES[reason];
   }
 }

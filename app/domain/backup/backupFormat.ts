@@ -17,17 +17,16 @@ export const backupHeaderSchema = z.object({
   version: z.int().min(1),
 });
 
-export const backupSchema = backupHeaderSchema.extend({
-  texts: z.array(
-    z.object({
-      text: textSchema,
-      schedule: reviewScheduleSchema,
-      mastery: masterySchema,
-      recitations: z.array(recitationSchema),
-      timedRuns: z.array(timedRunSchema),
-      revisions: z.array(textRevisionSchema),
-      recitationDetails: z.array(recitationDetailSchema),
-      practiceSessions: z.array(practiceSessionSchema),
-    }),
-  ),
+/** Each text is parsed apart, by `archiveSchema`, so that a refusal can name it. */
+export const backupSchema = backupHeaderSchema.extend({ texts: z.array(z.unknown()) });
+
+export const archiveSchema = z.object({
+  text: textSchema,
+  schedule: reviewScheduleSchema,
+  mastery: masterySchema,
+  recitations: z.array(recitationSchema),
+  timedRuns: z.array(timedRunSchema),
+  revisions: z.array(textRevisionSchema),
+  recitationDetails: z.array(recitationDetailSchema),
+  practiceSessions: z.array(practiceSessionSchema),
 });

@@ -1,3 +1,4 @@
+import { mergeTexts } from './mergeTexts';
 import { validateRevisionBodies } from './validateArchives';
 import type { TextArchive } from '../library/LibraryEntry';
 import { rescheduleForTalk } from '../library/editText';
@@ -20,9 +21,42 @@ function selectChangedRecords<T extends { id: string }>(
   });
 }
 
+function selectLocal<T>(localRecord: T): T {
+  return localRecord;
+}
+
+/** Of two copies of one run, the one with more corrections wins, and `local` on a tie. */
+function selectChangedRuns(local: TextArchive, imported: TextArchive) {
+  const localCorrectionCounts = new Map(
+    local.recitationDetails.map(({ id, correctedIndexes }) => [id, correctedIndexes.length]),
+  );
+  const rescoredIds = new Set(
+    imported.recitationDetails
+      .filter(
+        ({ id, correctedIndexes }) =>
+          correctedIndexes.length > (localCorrectionCounts.get(id) ?? 0),
+      )
+      .map(({ id }) => id),
+  );
+  const selectWinner = <T extends { id: string }>(localRecord: T, importedRecord: T) =>
+    rescoredIds.has(importedRecord.id) ? importedRecord : localRecord;
+
+  return {
+    recitations: selectChangedRecords(local.recitations, imported.recitations, selectWinner),
+    recitationDetails: selectChangedRecords(
+      local.recitationDetails,
+      imported.recitationDetails,
+      (localDetail, importedDetail) => ({
+        ...selectWinner(localDetail, importedDetail),
+        heardWords: localDetail.heardWords ?? importedDetail.heardWords,
+      }),
+    ),
+  };
+}
+
 /**
- * Merges two copies of one text: the newer `updatedAt` wins, `local` on a tie, and the histories
- * are united. `changes` has the merged text, schedule and mastery, and the history to be written.
+ * Merges two copies of one text. `changes` has the merged text, schedule and mastery, and the part
+ * of the history that has to be written.
  */
 export function mergeArchives(
   local: TextArchive,
@@ -30,37 +64,25 @@ export function mergeArchives(
   now: Date,
 ): { changes: TextArchive; isChanged: boolean } {
   validateRevisionBodies([local, imported]);
-  const isImportedNewer = Date.parse(imported.text.updatedAt) > Date.parse(local.text.updatedAt);
-  const selectNewer = <T>(localValue: T, importedValue: T) =>
-    isImportedNewer ? importedValue : localValue;
-
-  const text = selectNewer(local.text, imported.text);
+  const text = mergeTexts(local.text, imported.text);
   const schedule = mergeSchedules(
     rescheduleForTalk(local, text.talkAt, now),
     rescheduleForTalk(imported, text.talkAt, now),
   );
   const mastery = mergeMastery(local.mastery, imported.mastery);
   const histories = {
-    recitations: selectChangedRecords(local.recitations, imported.recitations, selectNewer),
-    timedRuns: selectChangedRecords(local.timedRuns, imported.timedRuns, selectNewer),
-    revisions: selectChangedRecords(local.revisions, imported.revisions, selectNewer),
+    ...selectChangedRuns(local, imported),
+    timedRuns: selectChangedRecords(local.timedRuns, imported.timedRuns, selectLocal),
+    revisions: selectChangedRecords(local.revisions, imported.revisions, selectLocal),
     practiceSessions: selectChangedRecords(
       local.practiceSessions,
       imported.practiceSessions,
-      selectNewer,
-    ),
-    recitationDetails: selectChangedRecords(
-      local.recitationDetails,
-      imported.recitationDetails,
-      (localDetail, importedDetail) => ({
-        ...selectNewer(localDetail, importedDetail),
-        heardWords: localDetail.heardWords ?? importedDetail.heardWords,
-      }),
+      selectLocal,
     ),
   };
 
   const isChanged =
-    isImportedNewer ||
+    !isSameRecord(text, local.text) ||
     !isSameRecord(schedule, local.schedule) ||
     !isSameRecord(mastery, local.mastery) ||
     Object.values(histories).some((records) => records.length > 0);

@@ -1,9 +1,18 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { BackupError } from './BackupError';
-import { BACKUP_FORMAT, BACKUP_VERSION, backupHeaderSchema, backupSchema } from './backupFormat';
-import { validateArchives } from './validateArchives';
+import {
+  archiveSchema,
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  backupHeaderSchema,
+  backupSchema,
+} from './backupFormat';
+import { validateArchive, validateTextIds } from './validateArchives';
 import type { TextArchive } from '../library/LibraryEntry';
+import { textSchema } from '../records/text';
+
+const archiveTitleSchema = z.object({ text: textSchema.pick({ title: true }) });
 
 function parseJson(content: string): unknown {
   try {
@@ -18,6 +27,16 @@ function parseWithSchema<T>(schema: z.ZodType<T>, json: unknown): T {
   if (result.success) return result.data;
   const [issue] = result.error.issues;
   throw new BackupError('invalid', issue && `${issue.path.join('.')}: ${issue.message}`);
+}
+
+function parseArchive(json: unknown): TextArchive {
+  try {
+    return validateArchive(parseWithSchema(archiveSchema, json));
+  } catch (error) {
+    if (!(error instanceof BackupError)) throw error;
+    const title = archiveTitleSchema.safeParse(json).data?.text.title;
+    throw new BackupError('invalid', error.detail, title);
+  }
 }
 
 /** Returns the texts of a backup file, or throws a `BackupError` that names the cause. */
@@ -38,5 +57,7 @@ export function parseBackup(rawContent: string): TextArchive[] {
 
   const { version } = parseWithSchema(backupHeaderSchema, json);
   if (version > BACKUP_VERSION) throw new BackupError('newerVersion', `version ${version}`);
-  return validateArchives(parseWithSchema(backupSchema, json).texts);
+  const archives = parseWithSchema(backupSchema, json).texts.map(parseArchive);
+  validateTextIds(archives);
+  return archives;
 }

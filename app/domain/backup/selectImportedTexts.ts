@@ -1,4 +1,6 @@
+import { createConflictCopy } from './mergeTexts';
 import type { LibraryEntry, TextArchive } from '../library/LibraryEntry';
+import { createEntry } from '../library/createEntry';
 import { compareTalkDates, isTalkDone } from '../scheduling/countdown';
 import { compareIsoValues } from '../scheduling/localDate';
 
@@ -40,7 +42,22 @@ function comparePriority({ text: first }: TextArchive, { text: second }: TextArc
   return dateOrder || compareIsoValues(second.updatedAt, first.updatedAt);
 }
 
-/** Applies the text limit. A text that is already in the library uses no slot. */
+/** Lists the texts whose body was edited on both sides, unless the library has their copy. */
+function listConflicts(archives: readonly TextArchive[], { entries, now }: ImportContext) {
+  return archives.flatMap((archive) => {
+    const localText = entries.get(archive.text.id)?.text;
+    const copyText = localText && createConflictCopy(localText, archive.text, now);
+    if (!copyText || entries.has(copyText.id)) return [];
+    const emptyHistory = { revisions: [], recitationDetails: [], practiceSessions: [] };
+    const exportedCopy = archives.find(({ text }) => text.id === copyText.id);
+    return { archive, copy: exportedCopy ?? { ...createEntry(copyText), ...emptyHistory } };
+  });
+}
+
+/**
+ * Applies the text limit. A text that is already in the library uses no slot, but it is skipped
+ * when its conflict copy gets none, because merging it would discard a body.
+ */
 export function selectImportedTexts(
   backupArchives: readonly TextArchive[],
   context: ImportContext,
@@ -51,8 +68,15 @@ export function selectImportedTexts(
   const newArchives = archives
     .filter(({ text }) => !entries.has(text.id))
     .sort((first, second) => comparePriority(first, second, now));
+
+  const conflicts = listConflicts(archives, context);
+  const candidates = new Set([...conflicts.map(({ copy }) => copy), ...newArchives]);
+  const added = [...candidates].slice(0, remainingTextCount);
+  const blocked = conflicts
+    .filter(({ copy }) => !added.includes(copy))
+    .map(({ archive }) => archive);
   return {
-    accepted: [...existingArchives, ...newArchives.slice(0, remainingTextCount)],
-    skipped: newArchives.slice(remainingTextCount),
+    accepted: [...added, ...existingArchives.filter((archive) => !blocked.includes(archive))],
+    skipped: [...blocked, ...newArchives.filter((archive) => !added.includes(archive))],
   };
 }

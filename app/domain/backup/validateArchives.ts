@@ -66,13 +66,16 @@ export function validateRevisionBodies(archives: readonly TextArchive[]): void {
   const bodiesById = new Map<string, string>();
   for (const { text, revisions } of archives) {
     for (const { id, body } of [...revisions, { id: text.revisionId, body: text.body }]) {
-      assertValid((bodiesById.get(id) ?? body) === body, `revision ${id} has two bodies`);
+      if ((bodiesById.get(id) ?? body) !== body) {
+        throw new BackupError('invalid', `revision ${id} has two bodies`, text.title);
+      }
       bodiesById.set(id, body);
     }
   }
 }
 
-function validateArchive(archive: TextArchive): TextArchive {
+/** Checks the references between records, which their schemas cannot, and derives `wordCount`. */
+export function validateArchive(archive: TextArchive): TextArchive {
   const { text } = archive;
   validateIds(archive);
   validateRevisionBodies([archive]);
@@ -103,8 +106,6 @@ function validateArchive(archive: TextArchive): TextArchive {
   return { ...archive, text: { ...text, wordCount: parsedText.words.length } };
 }
 
-/** Checks the references between records, which their schemas cannot, and derives `wordCount`. */
-export function validateArchives(archives: readonly TextArchive[]): TextArchive[] {
+export function validateTextIds(archives: readonly TextArchive[]): void {
   assertValid(areUnique(archives.map(({ text }) => text.id)), 'two texts have one id');
-  return archives.map(validateArchive);
 }

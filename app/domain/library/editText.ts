@@ -1,8 +1,10 @@
 import type { LibraryEntry } from './LibraryEntry';
 import { isSameRecord } from './isSameRecord';
 import type { ReviewSchedule } from '../records/schedule';
-import type { TalkAt, TextRecord } from '../records/text';
+import { type TalkAt, type TextRecord, textSchema } from '../records/text';
 import { applyTalkDateChange } from '../scheduling/applyTalkDateChange';
+import { foldWord } from '../text/foldWord';
+import { parseText } from '../text/parseText';
 
 /** The fields of a text that the user enters. */
 export type TextInput = Pick<
@@ -10,10 +12,49 @@ export type TextInput = Pick<
   'title' | 'body' | 'locale' | 'talkAt' | 'slotSeconds' | 'remindersOn'
 >;
 
-/** `updatedAt` increases even if the clock went back, so an older backup never wins a merge. */
-export function markUpdated(text: TextRecord, now: Date): TextRecord {
+/** Throws when `body` has no speakable word. */
+export function parseWords(body: string): string[] {
+  const { words } = parseText(body);
+  if (words.length === 0) throw new RangeError('body must have at least one speakable word');
+  return words.map(({ text }) => text);
+}
+
+function createRevisionFields(text: TextRecord, body: string, revisionId: string) {
+  const foldWords = (words: string[]) => words.map((word) => foldWord(word, text.locale));
+  const words = parseWords(body);
+  const hasSameWords = isSameRecord(foldWords(words), foldWords(parseWords(text.body)));
+  const earlierRevisions = [
+    ...(text.earlierRevisions ?? []),
+    { id: text.revisionId, hasSameWords },
+  ];
+  return {
+    revisionId,
+    earlierRevisions: hasSameWords
+      ? earlierRevisions
+      : earlierRevisions.map(({ id }) => ({ id, hasSameWords: false })),
+    wordCount: words.length,
+    // A sample whose body was edited is the user's own text.
+    isSample: false,
+  };
+}
+
+/** Returns `text` itself when no field differs. `revisionId` is used only if the body changes. */
+export function editText(
+  text: TextRecord,
+  changes: Partial<TextInput>,
+  { revisionId, now }: { revisionId: string; now: Date },
+): TextRecord {
+  const editedText = textSchema.parse({ ...text, ...changes });
+  if (isSameRecord(editedText, text)) return text;
+
+  // `updatedAt` increases even if the clock went back, so an older backup never wins a merge.
   const updatedAtMs = Math.max(now.getTime(), Date.parse(text.updatedAt) + 1);
-  return { ...text, updatedAt: new Date(updatedAtMs).toISOString() };
+  const isBodyChanged = editedText.body !== text.body;
+  return textSchema.parse({
+    ...editedText,
+    ...(isBodyChanged ? createRevisionFields(text, editedText.body, revisionId) : {}),
+    updatedAt: new Date(updatedAtMs).toISOString(),
+  });
 }
 
 /** Returns the schedule that `entry` has once its talk date is `talkAt`. */

@@ -1,5 +1,4 @@
 import type { LibraryEntry, RecitationResult, RecordChanges } from './LibraryEntry';
-import { markUpdated } from './editText';
 import { isSameRecord } from './isSameRecord';
 import { applyWordCorrection } from '../mastery/applyWordCorrection';
 import type { Recitation, RecitationDetail } from '../records/recitation';
@@ -16,7 +15,6 @@ interface Correction {
   /** The parsed `result.body`. */
   parsedText: ParsedText;
   wordIndex: number;
-  now: Date;
 }
 
 function getSpelling(
@@ -53,7 +51,7 @@ function regradeRecitation({ text, schedule }: LibraryEntry, recitation: Recitat
 /** "I said this": turns a substitution in the latest run of `entry` into a match, or back. */
 export function toggleWordCorrection(
   entry: LibraryEntry,
-  { result, parsedText, wordIndex, now }: Correction,
+  { result, parsedText, wordIndex }: Correction,
 ): { result: RecitationResult; changes: RecordChanges } {
   if (entry.recitations.at(-1)?.id !== result.recitation.id) {
     throw new Error(
@@ -86,7 +84,7 @@ export function toggleWordCorrection(
   return {
     result: { ...result, recitation, detail },
     changes: {
-      text: markUpdated({ ...entry.text, acceptedSpellings }, now),
+      text: { ...entry.text, acceptedSpellings },
       schedule: regradeRecitation(entry, recitation),
       mastery,
       recitations: [recitation],

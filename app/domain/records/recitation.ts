@@ -22,6 +22,11 @@ const wordOpSchema = z.object({
 });
 export type WordOp = z.infer<typeof wordOpSchema>;
 
+/** `z.array` allocates for each element, which would dominate the time to read or write a long run. */
+const wordListSchema = z.custom<string[]>(
+  (value) => Array.isArray(value) && value.every((word) => typeof word === 'string'),
+);
+
 /** The summary of a scored run. Silent, failed and discarded runs are not stored. */
 export const recitationSchema = z.object({
   id: idSchema,
@@ -49,7 +54,7 @@ export const recitationDetailSchema = z.object({
   /** Every op except matches, as scored. Corrections do not change them. */
   ops: z.array(wordOpSchema),
   /** Null when imported from a backup without heard words. */
-  heardWords: z.array(z.string()).nullable(),
+  heardWords: wordListSchema.nullable(),
   /** The first word of the stretch that the speaker did not reach, if there is one. */
   notReachedIndex: countSchema.nullable(),
   hintedIndexes: z.array(countSchema),

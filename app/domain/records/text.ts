@@ -28,23 +28,32 @@ export type TalkAt = z.infer<typeof talkAtSchema>;
 const acceptedSpellingSchema = z.object({ word: z.string(), heard: z.string() });
 export type AcceptedSpelling = z.infer<typeof acceptedSpellingSchema>;
 
+const earlierRevisionSchema = z.object({
+  id: idSchema,
+  /** Whether every edit since changed only spacing, case, punctuation or annotations. */
+  hasSameWords: z.boolean(),
+});
+
 export const textSchema = z.object({
   id: idSchema,
   title: z.string().min(1).max(MAX_TITLE_LENGTH),
   body: bodySchema,
   /** Changes whenever `body` does. */
   revisionId: idSchema,
+  /** The revisions that `body` was edited from, oldest first. Absent until its first edit. */
+  earlierRevisions: z.array(earlierRevisionSchema).optional(),
   /** Derived from `body`, and stored so that lists need not parse every text. */
   wordCount: countSchema,
   locale: localeSchema,
   createdAt: timestampSchema,
+  /** The last edit. Changes to `acceptedSpellings` and `lastHidingMode` are not edits. */
   updatedAt: timestampSchema,
   talkAt: talkAtSchema.nullable(),
   slotSeconds: z.int().min(MIN_SLOT_SECONDS).max(MAX_SLOT_SECONDS).nullable(),
   remindersOn: z.boolean(),
   isSample: z.boolean(),
   acceptedSpellings: z.array(acceptedSpellingSchema),
-  /** The mode that Practice last used. Changing it leaves `updatedAt` as it is. */
+  /** The mode that Practice last used. */
   lastHidingMode: hidingModeSchema.nullable(),
 });
 export type TextRecord = z.infer<typeof textSchema>;

@@ -9,7 +9,7 @@ const RECENT_SCORE_COUNT = 3;
 const WEIGHTS = { scores: 60, timing: 25, reviews: 15 };
 
 interface ReadinessInput extends RunHistory {
-  text: Pick<TextRecord, 'revisionId' | 'slotSeconds' | 'talkAt'>;
+  text: RunHistory['text'] & Pick<TextRecord, 'slotSeconds' | 'talkAt'>;
   schedule: ReviewSchedule;
   today: LocalDate;
 }
@@ -57,7 +57,7 @@ function measureReviews({ text, schedule, today }: ReadinessInput) {
   return { value, weight: WEIGHTS.reviews, detail: { onTimeCount, reviewCount } };
 }
 
-/** Returns null until the current revision has a whole-text recitation. */
+/** Returns null until the text's current words have a whole-text recitation. */
 export function computeReadiness(input: ReadinessInput): Readiness | null {
   const scores = measureScores(input);
   if (!scores) return null;

@@ -41,7 +41,7 @@ export interface ToolAvailability {
 }
 
 export interface StudyPlanInput extends RunHistory {
-  text: Pick<TextRecord, 'revisionId' | 'talkAt'>;
+  text: RunHistory['text'] & Pick<TextRecord, 'talkAt'>;
   parsedText: ParsedText;
   mastery: Mastery;
   schedule: ReviewSchedule;

@@ -58,7 +58,8 @@ export async function importBackup(
   const unchanged = existing.filter(({ isChanged }) => !isChanged);
 
   try {
-    for (const { local, changes } of [...updated, ...added]) {
+    // A conflict copy is added before the update that replaces its body.
+    for (const { local, changes } of [...added, ...updated]) {
       await context.storage.library.writeImport(local, changes);
       entries.set(local.text.id, applyRecordChanges(local, changes));
     }

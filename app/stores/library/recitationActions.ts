@@ -58,7 +58,6 @@ export async function toggleCorrection(
     result: storedResult,
     parsedText: getParsedText(storedResult),
     wordIndex,
-    now: new Date(),
   });
   await commitChanges(context, entry, changes);
   return result;

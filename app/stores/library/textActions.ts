@@ -1,7 +1,6 @@
 import { TextLimitError } from '@/domain/library/TextLimitError';
 import { createEntry } from '@/domain/library/createEntry';
-import { markUpdated, rescheduleForTalk, type TextInput } from '@/domain/library/editText';
-import { isSameRecord } from '@/domain/library/isSameRecord';
+import { editText, parseWords, rescheduleForTalk, type TextInput } from '@/domain/library/editText';
 import { getSampleLocale, SAMPLE_TEXT } from '@/domain/library/sampleText';
 import type { HidingMode } from '@/domain/records/fields';
 import { type TextRecord, textSchema } from '@/domain/records/text';
@@ -12,13 +11,6 @@ import {
   getEntry,
   type LibraryContext,
 } from './LibraryContext';
-import { getParsedText } from '../getParsedText';
-
-function countWords(body: string): number {
-  const wordCount = getParsedText({ body: textSchema.shape.body.parse(body) }).words.length;
-  if (wordCount === 0) throw new RangeError('body must have at least one speakable word');
-  return wordCount;
-}
 
 async function insertText(
   context: LibraryContext,
@@ -29,7 +21,7 @@ async function insertText(
   const text = textSchema.parse({
     ...fields,
     id: context.createId(),
-    wordCount: countWords(fields.body),
+    wordCount: parseWords(textSchema.shape.body.parse(fields.body)).length,
     createdAt,
     updatedAt: createdAt,
     acceptedSpellings: [],
@@ -63,18 +55,12 @@ export async function updateText(
   changes: Partial<TextInput>,
 ): Promise<void> {
   const entry = getEntry(context, textId);
-  const editedText = textSchema.parse({ ...entry.text, ...changes });
-  if (isSameRecord(editedText, entry.text)) return;
-
-  // A sample whose body was replaced is the user's own text.
-  const revisionFields =
-    editedText.body === entry.text.body
-      ? {}
-      : { revisionId: context.createId(), wordCount: countWords(editedText.body), isSample: false };
   const now = new Date();
+  const text = editText(entry.text, changes, { revisionId: context.createId(), now });
+  if (text === entry.text) return;
   await commitChanges(context, entry, {
-    text: markUpdated({ ...editedText, ...revisionFields }, now),
-    schedule: rescheduleForTalk(entry, editedText.talkAt, now),
+    text,
+    schedule: rescheduleForTalk(entry, text.talkAt, now),
   });
 }
 

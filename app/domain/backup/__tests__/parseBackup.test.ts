@@ -17,12 +17,12 @@ const ARCHIVE = buildArchive({ text: buildText({ title: 'Café', body: 'one two\
 const CONTENT = buildBackup([ARCHIVE]);
 const INDENTED_CONTENT = JSON.stringify(JSON.parse(CONTENT), null, 2);
 
-function getRefusalReason(content: string): string | null {
+function getRefusal(content: string): BackupError | null {
   try {
     parseBackup(content);
     return null;
   } catch (error) {
-    if (error instanceof BackupError) return error.reason;
+    if (error instanceof BackupError) return error;
     throw error;
   }
 }
@@ -80,7 +80,7 @@ describe('parseBackup', () => {
     ['a missing version', 'invalid', '{"format":"heartsay-backup","texts":[]}'],
     ['two texts with one id', 'invalid', stringifyArchives(ARCHIVE, ARCHIVE)],
   ])('refuses %s as %s', (_, expectedReason, content) => {
-    expect(getRefusalReason(content)).toBe(expectedReason);
+    expect(getRefusal(content)?.reason).toBe(expectedReason);
   });
 
   it.each<[string, Partial<TextArchive>]>([
@@ -116,7 +116,28 @@ describe('parseBackup', () => {
       { revisions: [{ id: 'revision-1', textId: 'text-1', body: 'a b c d' }] },
     ],
   ])('refuses %s', (_, overrides) => {
-    expect(getRefusalReason(stringifyArchives(buildArchive(overrides)))).toBe('invalid');
+    expect(getRefusal(stringifyArchives(buildArchive(overrides)))?.reason).toBe('invalid');
+  });
+
+  it.each<[string, Partial<TextArchive>]>([
+    ['fails its schema', overrideRun({ scorePct: 101 })],
+    ['lacks a record', { revisions: [] }],
+  ])('names a text that %s', (_, overrides) => {
+    expect(getRefusal(stringifyArchives(buildArchive(overrides)))?.userMessage).toBe(
+      'Part of “Counting” in this backup is missing or damaged. Try another copy.',
+    );
+  });
+
+  it('names no text when its title is damaged', () => {
+    const content = stringifyArchives(buildArchive(overrideText({ title: '' })));
+
+    expect(getRefusal(content)?.userMessage).toBe(
+      'Part of this backup is missing or damaged. Try another copy.',
+    );
+  });
+
+  it('refuses heardWords that hold a number', () => {
+    expect(getRefusal(CONTENT.replace('["one",', '[1,'))?.reason).toBe('invalid');
   });
 
   it('accepts an extra word after the last word', () => {
@@ -124,6 +145,6 @@ describe('parseBackup', () => {
       overrideDetail({ ops: [{ index: 4, type: 'extra', heard: 'five' }] }),
     );
 
-    expect(getRefusalReason(stringifyArchives(archive))).toBeNull();
+    expect(getRefusal(stringifyArchives(archive))).toBeNull();
   });
 });
