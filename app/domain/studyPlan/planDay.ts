@@ -1,6 +1,12 @@
 import { isMastered, type SectionProgress, sumWordCounts } from './sectionProgress';
 import { selectNewSections, selectRecallSections, selectWeakLines } from './selectWork';
-import { estimateMinutes, selectRecallTool, selectWholeRunTool } from './studyTools';
+import {
+  estimateMinutes,
+  FINAL_RUN_DAY_COUNT,
+  selectRecallTool,
+  selectUnscoredTool,
+  selectWholeRunTool,
+} from './studyTools';
 import type { StudyStep, StudyStepKind, StudyTool, ToolAvailability } from './types';
 import { MAX_STUDIED_SECTION_COUNT } from '../mastery/applyRecallEvidence';
 import { groupAdjacentIndexes } from '../mastery/groupAdjacentIndexes';
@@ -8,8 +14,6 @@ import type { LocalDate } from '../records/fields';
 import type { TalkAt } from '../records/text';
 import { countDaysBetween } from '../scheduling/localDate';
 
-/** From this many days before the talk, a learned text is run whole every day. */
-const FINAL_RUN_DAY_COUNT = 4;
 /** With more new sections than this in a day, a step takes several. */
 const MAX_SINGLE_SECTION_STEP_COUNT = 6;
 
@@ -58,27 +62,26 @@ function createLearnSteps(day: DayState, sections: SectionProgress[]): StudyStep
   );
 }
 
-function createWeakLineSteps(sections: SectionProgress[]): StudyStep[] {
+function createWeakLineSteps(day: DayState, sections: SectionProgress[]): StudyStep[] {
   const selectedLines = new Set(selectWeakLines(sections));
   const parts = sections.flatMap(({ sectionIndex, weakLines }) =>
     weakLines
       .filter((line) => selectedLines.has(line))
       .map(({ lineIndex, wordCount }) => ({ sectionIndex, lineIndexes: [lineIndex], wordCount })),
   );
-  return parts.length > 0 ? [createStep('weakLines', 'practice', parts)] : [];
+  return parts.length > 0 ? [createStep('weakLines', selectUnscoredTool(day.tools), parts)] : [];
 }
 
 /** Returns the steps of one day from the state at its start: recall, learn, weak lines, run. */
 export function planDay(day: DayState): StudyStep[] {
   const { date, talkAt, sections } = day;
   const daysLeft = talkAt ? countDaysBetween(date, talkAt.date) : Infinity;
-  const isFinalRunDay = daysLeft <= FINAL_RUN_DAY_COUNT;
-  const isRunDay = isFinalRunDay || day.dueAt <= date;
+  const isRunDay = daysLeft <= FINAL_RUN_DAY_COUNT || day.dueAt <= date;
   if (!isRunDay && sections.every(isMastered)) return [];
 
   const newSections = selectNewSections(sections, daysLeft);
   const hasWholeRun = isRunDay && (newSections.length === 0 || daysLeft <= 1);
-  const wholeRunTool = selectWholeRunTool(day.tools, isFinalRunDay);
+  const wholeRunTool = selectWholeRunTool(day.tools, daysLeft);
   // A whole-text run recalls every section, except on the Timer, which checks no words.
   const needsRecall = !hasWholeRun || wholeRunTool === 'timer';
   const recallSections = needsRecall ? selectRecallSections(sections, date) : [];
@@ -90,7 +93,7 @@ export function planDay(day: DayState): StudyStep[] {
   return [
     ...createRecallSteps(day, recallSections),
     ...createLearnSteps(day, newSections),
-    ...createWeakLineSteps(otherSections),
+    ...createWeakLineSteps(day, otherSections),
     ...(hasWholeRun ? [createStep('wholeRun', wholeRunTool, sections)] : []),
   ];
 }
