@@ -9,7 +9,6 @@ import type { TextRecord } from '@/domain/records/text';
 import type { SharedFile } from '@/services/BackupFiles';
 
 import { createTaskQueue } from './createTaskQueue';
-import { retainParsedTexts } from './getParsedText';
 import type { LibraryContext, LibraryDependencies } from './library/LibraryContext';
 import { exportBackup, importBackup, type ImportReport } from './library/backupActions';
 import {
@@ -30,6 +29,7 @@ import {
   setLastHidingMode,
   updateText,
 } from './library/textActions';
+import { retainParsedTexts } from './parsedTextCache';
 
 /**
  * Actions run one at a time and change the state only after their write succeeds. A rejected
