@@ -1,9 +1,7 @@
+import { MIN_RUN_LENGTH } from './runs';
 import { countTextWords, getGap, getHeardLength, getTextLength } from './spans';
 import { findMatches } from '../spokenForms/findMatches';
 import type { LatticePair, Span } from '../spokenForms/types';
-
-/** The shortest unbroken run that is unlikely to be chance. */
-export const MIN_RUN_LENGTH = 3;
 
 /** A search may skip any number of words on one side, and this many on the other. */
 const MAX_SHORTER_SKIP = 4;

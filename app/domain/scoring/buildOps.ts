@@ -10,7 +10,8 @@ interface Alignment {
   heardWords: readonly string[];
   /** The numbers of the transcript. Each substitutes for one text word: "twenty five" for `20`. */
   numberRanges: readonly IndexRange[];
-  isHesitation: (heardWord: string) => boolean;
+  /** The heard words that took part in the alignment: no hesitations, fillers or restarts. */
+  fluentIndexes: ReadonlySet<number>;
 }
 
 /** Returns one op for each text word and each extra word, in order, with the spans' indexes. */
@@ -20,18 +21,19 @@ export function buildOps({
   notReachedIndex,
   heardWords,
   numberRanges,
-  isHesitation,
+  fluentIndexes,
 }: Alignment): WordOp[] {
   const phraseEnds = new Map(numberRanges.map(({ start, end }) => [start, end]));
   const ops: WordOp[] = [];
 
   function addGapOps({ textStart, textEnd, heardStart, heardEnd }: Span): void {
     const pairableEnd = Math.min(textEnd, notReachedIndex ?? textEnd);
+    // A word may be misheard as a filler, "a" as "uh", and the user can correct only a `sub`.
+    const isWordForWord = heardEnd - heardStart === pairableEnd - textStart;
     let index = textStart;
     for (let heardIndex = heardStart; heardIndex < heardEnd; heardIndex += 1) {
       const heard = heardWords[heardIndex] ?? '';
-      const hasSpareWords = heardEnd - heardIndex > pairableEnd - index;
-      if (index >= pairableEnd || (hasSpareWords && isHesitation(heard))) {
+      if (index >= pairableEnd || !(isWordForWord || fluentIndexes.has(heardIndex))) {
         ops.push({ index, type: 'extra', heard });
         continue;
       }

@@ -1,4 +1,5 @@
 import { createLcsTable } from './createLcsTable';
+import { findSplit } from './findSplit';
 import { findLowerBound, indexOccurrences } from './occurrences';
 import type { Span } from '../spokenForms/types';
 
@@ -15,10 +16,7 @@ interface Run {
  * Returns a longest common subsequence of the keys, as one-word matches. Wherever several choices
  * keep it longest, it takes the one that starts the longest unbroken run, then the earliest.
  */
-export function findExactMatches(
-  textKeys: readonly string[],
-  heardKeys: readonly string[],
-): Span[] {
+function findLcs(textKeys: readonly string[], heardKeys: readonly string[]): Span[] {
   const occurrences = indexOccurrences(textKeys);
   const table = createLcsTable(occurrences, textKeys.length, heardKeys);
 
@@ -60,4 +58,25 @@ export function findExactMatches(
     run = findNextRun(run.textStart + run.length, run.heardStart + run.length);
   }
   return matches;
+}
+
+/** Returns the matches between equal keys. A very large input is divided first (see `findSplit`). */
+export function findExactMatches(
+  textKeys: readonly string[],
+  heardKeys: readonly string[],
+): Span[] {
+  const split = findSplit(textKeys, heardKeys);
+  if (!split) return findLcs(textKeys, heardKeys);
+
+  const { textIndex, heardIndex } = split;
+  const before = findExactMatches(textKeys.slice(0, textIndex), heardKeys.slice(0, heardIndex));
+  const after = findExactMatches(textKeys.slice(textIndex), heardKeys.slice(heardIndex));
+  return before.concat(
+    after.map((match) => ({
+      textStart: textIndex + match.textStart,
+      textEnd: textIndex + match.textEnd,
+      heardStart: heardIndex + match.heardStart,
+      heardEnd: heardIndex + match.heardEnd,
+    })),
+  );
 }

@@ -3,17 +3,20 @@ import { listReadings } from '../spokenForms/numberWords';
 import type { Lattice, Span } from '../spokenForms/types';
 import type { IndexRange } from '../text/types';
 
-interface PreparedTranscript {
-  /** The heard words without hesitations, which therefore cannot change an alignment. */
+export interface PreparedTranscript {
+  /** The heard words that take part in the alignment. Hesitations never do. */
   heard: Lattice;
+  /** The index of each word of `heard` among all heard words. */
+  indexes: readonly number[];
   /** Converts a non-empty range of `heard` to the range of those words among all heard words. */
   restoreRange: (range: IndexRange) => IndexRange;
+  /** Returns the same transcript without the words at `heardIndexes` of `heard`. */
+  omitWords: (heardIndexes: ReadonlySet<number>) => PreparedTranscript;
 }
 
 interface PreparedPassage {
   /** The words of `wordRange`, indexed from 0. */
   text: Lattice;
-  isHesitation: (heardWord: string) => boolean;
   prepareTranscript: (heardWords: readonly string[]) => PreparedTranscript;
 }
 
@@ -36,20 +39,31 @@ export function preparePassage(passage: Passage): PreparedPassage {
   }
   const isHesitation = (heardWord: string) => hesitationKeys.has(language.fold(heardWord));
 
+  function selectWords(
+    heardWords: readonly string[],
+    indexes: readonly number[],
+  ): PreparedTranscript {
+    return {
+      heard: buildLattice(indexes.map((index) => heardWords[index] ?? '')),
+      indexes,
+      restoreRange: ({ start, end }) => ({
+        start: indexes[start] ?? 0,
+        end: (indexes[end - 1] ?? 0) + 1,
+      }),
+      omitWords: (heardIndexes) =>
+        selectWords(
+          heardWords,
+          indexes.filter((_, heardIndex) => !heardIndexes.has(heardIndex)),
+        ),
+    };
+  }
+
   return {
     text,
-    isHesitation,
-    prepareTranscript: (heardWords) => {
-      const indexes = [...heardWords.keys()].filter(
-        (index) => !isHesitation(heardWords[index] ?? ''),
-      );
-      return {
-        heard: buildLattice(indexes.map((index) => heardWords[index] ?? '')),
-        restoreRange: ({ start, end }) => ({
-          start: indexes[start] ?? 0,
-          end: (indexes[end - 1] ?? 0) + 1,
-        }),
-      };
-    },
+    prepareTranscript: (heardWords) =>
+      selectWords(
+        heardWords,
+        [...heardWords.keys()].filter((index) => !isHesitation(heardWords[index] ?? '')),
+      ),
   };
 }

@@ -2,13 +2,16 @@ import { alignWords } from './alignWords';
 import { buildOps } from './buildOps';
 import { computeScorePct } from './computeScorePct';
 import type { Passage } from './createTextLattice';
+import { findDisfluencies } from './findDisfluencies';
 import { matchJoinedDigits } from './matchJoinedDigits';
-import { preparePassage, restoreMatch } from './preparePassage';
+import { preparePassage, restoreMatch, type PreparedTranscript } from './preparePassage';
+import { rejectOtherCurrencies } from './rejectOtherCurrencies';
 import { rejectPartialNumbers } from './rejectPartialNumbers';
 import { countTextWords, fillGaps, getWholeSpan } from './spans';
 import { trimNotReached } from './trimNotReached';
 import type { WordOp } from '../records/recitation';
 import { findNumberPhrases } from '../spokenForms/findNumberPhrases';
+import type { Lattice } from '../spokenForms/types';
 import { splitWords } from '../text/splitWords';
 
 /** All indexes refer to the whole text. */
@@ -23,19 +26,36 @@ export interface RecitationScore {
   reachedLastLine: boolean;
 }
 
+function alignTranscript(text: Lattice, prepared: PreparedTranscript) {
+  const pair = { text, heard: prepared.heard, comparisonCount: 0 };
+  return { prepared, pair, matches: alignWords(pair) };
+}
+
+/** Aligns the transcript, and once more without its fillers and restarts if they may matter. */
+function alignFluentWords(text: Lattice, prepared: PreparedTranscript) {
+  const alignment = alignTranscript(text, prepared);
+  const disfluencies = findDisfluencies(alignment.pair, alignment.matches);
+  return disfluencies.size === 0
+    ? alignment
+    : alignTranscript(text, prepared.omitWords(disfluencies));
+}
+
 /** Scores `transcript` against the words in `wordRange`. docs/scoring.md describes the rules. */
 export function scoreRecitation({
   transcript,
   ...passage
 }: Passage & { transcript: string }): RecitationScore {
   const heardWords = splitWords(transcript);
-  const { text, isHesitation, prepareTranscript } = preparePassage(passage);
-  const prepared = prepareTranscript(heardWords);
-  const pair = { text, heard: prepared.heard, comparisonCount: 0 };
+  const { text, prepareTranscript } = preparePassage(passage);
+  const alignment = alignFluentWords(text, prepareTranscript(heardWords));
+  const { prepared, pair } = alignment;
   const whole = getWholeSpan(pair);
   const numberPhrases = findNumberPhrases(pair.heard);
 
-  const aligned = rejectPartialNumbers(pair, alignWords(pair), numberPhrases);
+  const aligned = rejectOtherCurrencies(
+    pair,
+    rejectPartialNumbers(pair, alignment.matches, numberPhrases),
+  );
   const withDigits = fillGaps(whole, aligned, (gap) => matchJoinedDigits(pair, gap));
   const { matches, notReachedIndex } = trimNotReached(pair, withDigits);
   const ops = buildOps({
@@ -46,7 +66,7 @@ export function scoreRecitation({
     numberRanges: numberPhrases
       .filter(({ isDigitSequence }) => !isDigitSequence)
       .map(prepared.restoreRange),
-    isHesitation,
+    fluentIndexes: new Set(prepared.indexes),
   });
 
   const { start } = passage.wordRange;

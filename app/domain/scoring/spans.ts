@@ -27,18 +27,24 @@ export function getGap(window: Span, previous: Span | undefined, next: Span | un
   };
 }
 
+/** Lists the gaps between `matches` that have heard words. */
+export function listGaps(window: Span, matches: readonly Span[]): Span[] {
+  const gaps: Span[] = [];
+  for (let index = 0; index <= matches.length; index += 1) {
+    const gap = getGap(window, matches[index - 1], matches[index]);
+    if (getHeardLength(gap) > 0) gaps.push(gap);
+  }
+  return gaps;
+}
+
 /** Returns `matches` with the result of `align` inserted in each gap that has words on both sides. */
 export function fillGaps(
   window: Span,
   matches: readonly Span[],
   align: (gap: Span) => Span[],
 ): Span[] {
-  const allMatches: Span[] = [];
-  for (let index = 0; index <= matches.length; index += 1) {
-    const match = matches[index];
-    const gap = getGap(window, matches[index - 1], match);
-    if (getTextLength(gap) > 0 && getHeardLength(gap) > 0) allMatches.push(...align(gap));
-    if (match) allMatches.push(match);
-  }
-  return allMatches;
+  const addedMatches = listGaps(window, matches)
+    .filter((gap) => getTextLength(gap) > 0)
+    .flatMap(align);
+  return matches.concat(addedMatches).sort((left, right) => left.textStart - right.textStart);
 }

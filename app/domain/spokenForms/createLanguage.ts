@@ -12,6 +12,8 @@ export interface Language {
   table: LanguageTable;
   /** Folds `text` and removes its spaces, hyphens and periods. */
   fold: (text: string) => string;
+  /** The table's `spellCardinal`, memoized. */
+  spellCardinal: (value: number) => Template;
   /** Returns the readings of `template`, or null when the table has no such template. */
   read: (template: Template | undefined, variables?: Variables) => Pattern | null;
 }
@@ -37,11 +39,13 @@ export function createLanguage(locale: string): Language {
   }
 
   const parseConstantTemplate = memoize(parseTemplate);
+  const table = getLanguageTable(locale);
 
   return {
     locale,
-    table: getLanguageTable(locale),
+    table,
     fold,
+    spellCardinal: memoize(table.spellCardinal),
     read: (template, variables) => {
       if (template === undefined) return null;
       return variables ? parseTemplate(template, variables) : parseConstantTemplate(template);

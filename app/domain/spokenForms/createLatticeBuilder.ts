@@ -7,7 +7,12 @@ import { splitWords } from '../text/splitWords';
 import { MAX_RULE_INPUT_LENGTH, readInContext } from './rules/readInContext';
 import { readRomanNumeral } from './rules/readNumeral';
 import { readWord } from './rules/readWord';
-import type { Lattice, Readings } from './types';
+import type { Lattice } from './types';
+
+interface Readings {
+  nodes: readonly ReadingNode[];
+  initialBits: number;
+}
 
 function createReadings(allNodes: readonly ReadingNode[]): Readings {
   // A reading without letters would let a word match silence.
@@ -29,7 +34,15 @@ function readTerm({ written, key, hasDigit }: Term, language: Language): Reading
   return createReadings(buildNodes(pattern, 1));
 }
 
-/** Returns a function that builds lattices. It prepares each distinct word only once. */
+function readElision({ key }: Term, { table }: Language): readonly ReadingNode[] {
+  const expansions = table.expandElision?.(key) ?? [];
+  return buildNodes(choice(...expansions.map(literal)), 1);
+}
+
+/**
+ * Returns a function that builds lattices. It prepares each distinct word only once. Its `isElided`
+ * parameter tells whether an apostrophe touches a word, which the word's own text does not show.
+ */
 export function createLatticeBuilder(language: Language) {
   const getTerm = memoize((written: string) => createTerm(written, language));
   const getTermReadings = memoize((term: Term) => readTerm(term, language));
@@ -48,6 +61,7 @@ export function createLatticeBuilder(language: Language) {
   return (
     words: readonly string[],
     acceptedSpellings: readonly AcceptedSpelling[] = [],
+    isElided: (index: number) => boolean = () => false,
   ): Lattice => {
     const terms = words.map(getTerm);
     const acceptedNodes = readAcceptedSpellings(acceptedSpellings);
@@ -58,11 +72,17 @@ export function createLatticeBuilder(language: Language) {
       const termReadings = getTermReadings(term);
       const addedNodes = readInContext(terms, index, language).concat(
         acceptedNodes.get(term.key) ?? [],
+        isElided(index) ? readElision(term, language) : [],
       );
       return addedNodes.length === 0
         ? termReadings
         : createReadings(termReadings.nodes.concat(addedNodes));
     };
-    return { language, terms, getReadings: (index) => (readings[index] ??= buildReadings(index)) };
+    return {
+      language,
+      terms,
+      getReadings: (index) => (readings[index] ??= buildReadings(index)).nodes,
+      getInitialBits: (index) => (readings[index] ??= buildReadings(index)).initialBits,
+    };
   };
 }

@@ -9,10 +9,15 @@ export interface Term {
   hasDigit: boolean;
 }
 
+/** Folding removes the case that tells `mW` from `MW`, so the rarer prefix is spelled out first. */
+function expandMilliPrefix(written: string): string {
+  return written.replace(/m(?=Wh?$|J$|Pa$)/, 'milli');
+}
+
 /** Folds `written` and replaces superscripts and fraction characters, as the rules expect. */
 export function normalizeNotation(written: string, locale: string): string {
   return (
-    foldWord(written, locale)
+    foldWord(expandMilliPrefix(written), locale)
       // NFKC alone would turn 1½ into 11/2 and 10² into 102.
       .replace(/(?<=\d)[¼-¾⅐-⅞]/, ' $&')
       .replace(/(?<=\d)[¹²³⁰⁴-⁹]/, '^$&')
@@ -23,6 +28,6 @@ export function normalizeNotation(written: string, locale: string): string {
 
 export function createTerm(written: string, { fold, locale }: Language): Term {
   const hasDigit = /[\p{Nd}\p{No}]/u.test(written);
-  const key = hasDigit ? normalizeNotation(written, locale) : fold(written);
+  const key = hasDigit ? normalizeNotation(written, locale) : fold(expandMilliPrefix(written));
   return { written, key: key || written, hasDigit };
 }

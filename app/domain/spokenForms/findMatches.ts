@@ -3,17 +3,13 @@ import { isWithinOneLetter } from './isWithinOneLetter';
 import type { LatticePair, Span } from './types';
 
 /** Only contrived input reaches this limit. After it, only equal spellings match. */
-const MAX_COMPARISON_COUNT = 3_000_000;
+const MAX_COMPARISON_COUNT = 1_000_000;
 
-const CURRENCY_SIGN = /(?!¢)\p{Sc}/u;
 const TWO_DIGITS = /^\d\d$/;
 const TWO_SEPARATE_NUMBERS = /^\d+[-:/]0?[1-9]$/;
 
-/** Whether two keys write different values although they share a reading: `2-1` and `21`. */
-function writeDifferentValues(key: string, otherKey: string): boolean {
-  const sign = CURRENCY_SIGN.exec(key)?.[0];
-  const otherSign = CURRENCY_SIGN.exec(otherKey)?.[0];
-  if (sign && otherSign) return sign !== otherSign;
+/** Whether two keys have different values although they share a reading: `2-1` and `21`. */
+function haveDifferentValues(key: string, otherKey: string): boolean {
   const keys = [key, otherKey];
   return [TWO_DIGITS, TWO_SEPARATE_NUMBERS].every((pattern) =>
     keys.some((text) => pattern.test(text)),
@@ -34,12 +30,13 @@ export function findMatches(pair: LatticePair, textStart: number, heardStart: nu
   const heardTerm = heard.terms[heardStart];
   if (!textTerm || !heardTerm) return [];
 
-  const sharedInitials =
-    text.getReadings(textStart).initialBits & heard.getReadings(heardStart).initialBits;
-  if (sharedInitials !== 0 && pair.comparisonCount < MAX_COMPARISON_COUNT) {
+  if (
+    pair.comparisonCount < MAX_COMPARISON_COUNT &&
+    (text.getInitialBits(textStart) & heard.getInitialBits(heardStart)) !== 0
+  ) {
     const spans = intersectReadings(pair, textStart, heardStart);
     if (spans.length > 0) {
-      return textTerm.hasDigit && writeDifferentValues(textTerm.key, heardTerm.key)
+      return textTerm.hasDigit && haveDifferentValues(textTerm.key, heardTerm.key)
         ? []
         : spans.sort(compareEnds);
     }

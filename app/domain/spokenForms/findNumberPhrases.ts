@@ -1,15 +1,15 @@
 import type { Language } from './createLanguage';
 import type { Term } from './createTerm';
 import { memoize } from './memoize';
-import { getFinalNumberWord, listReadings, type NumberWord } from './numberWords';
+import { getFinalNumberWord, getNumberWord, listReadings, type NumberWord } from './numberWords';
 import type { Lattice } from './types';
 import type { IndexRange } from '../text/types';
 
 /** A word that can stand between two parts of one number. */
 type Link = 'decimalPoint' | 'conjunction' | 'unit';
 
-/** The length of "dollars and" and of "and a". */
-const MAX_LINK_COUNT = 2;
+/** The length of "dollars and a" and of "heures moins le". */
+const MAX_LINK_COUNT = 3;
 
 export interface NumberPhrase extends IndexRange {
   /** Whether every word is a single digit, so that the speaker may only be counting. */
@@ -69,7 +69,10 @@ function isContinuation(left: NumberPart, links: readonly Link[], right: NumberP
 export function findNumberPhrases({ terms, language }: Lattice): NumberPhrase[] {
   const getPart = memoize((term: Term) => getNumberPart(term, language));
   const linksByKey = listLinks(language);
-  const minusKeys = listReadings(language.table.minus, language);
+  const { minus, time } = language.table;
+  const prefixKeys = [minus, time?.hourPrefixes].flatMap((prefix) =>
+    listReadings(prefix, language),
+  );
   const phrases: NumberPhrase[] = [];
   let previousPart: NumberPart | null = null;
   let links: Link[] = [];
@@ -81,21 +84,24 @@ export function findNumberPhrases({ terms, language }: Lattice): NumberPhrase[] 
       const phrase = phrases.at(-1);
       const isNextDigit = isDigitWord(part) && links.length === 0;
       const takesDigits = hasDecimalPoint || phrase?.isDigitSequence === true;
+      // One number word that is written in parts: fünf und zwanzig, 九十.
+      const partKeys = terms.slice(index - links.length - 1, index + 1).map(({ key }) => key);
+      const isOneWord = getNumberWord(partKeys.join(''), language) !== undefined;
       if (
         phrase &&
         previousPart &&
-        ((takesDigits && isNextDigit) || isContinuation(previousPart, links, part))
+        (isOneWord || (takesDigits && isNextDigit) || isContinuation(previousPart, links, part))
       ) {
         phrase.end = index + 1;
         phrase.isDigitSequence &&= isNextDigit;
         hasDecimalPoint ||= links.includes('decimalPoint');
       } else {
         hasDecimalPoint = false;
-        const isNegative = minusKeys.includes(terms[index - 1]?.key ?? '');
+        const hasPrefix = prefixKeys.includes(terms[index - 1]?.key ?? '');
         phrases.push({
-          start: isNegative ? index - 1 : index,
+          start: hasPrefix ? index - 1 : index,
           end: index + 1,
-          isDigitSequence: isDigitWord(part) && !isNegative,
+          isDigitSequence: isDigitWord(part) && !hasPrefix,
         });
       }
       previousPart = part;

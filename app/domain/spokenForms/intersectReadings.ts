@@ -2,7 +2,7 @@ import type { LetterNode, ReadingNode } from './pattern';
 import type { LatticePair, Span } from './types';
 
 /** Bounds a search whose sides agree for long without a common word boundary. */
-const MAX_STATE_COUNT = 1000;
+const MAX_STATE_COUNT = 400;
 
 /** The nodes that may come next on each side, and the words at which their readings started. */
 interface State {
@@ -49,9 +49,9 @@ export function intersectReadings(
   const spans: Span[] = [];
   const states: State[] = [
     {
-      textNodes: text.getReadings(textStart).nodes,
+      textNodes: text.getReadings(textStart),
       textIndex: textStart,
-      heardNodes: heard.getReadings(heardStart).nodes,
+      heardNodes: heard.getReadings(heardStart),
       heardIndex: heardStart,
     },
   ];
@@ -71,9 +71,8 @@ export function intersectReadings(
               heardEnd: heardIndex + heardNode.wordCount,
             });
           } else {
-            const { nodes } = text.getReadings(textEnd);
             states.push({
-              textNodes: nodes,
+              textNodes: text.getReadings(textEnd),
               textIndex: textEnd,
               heardNodes: [heardNode],
               heardIndex,
@@ -81,11 +80,10 @@ export function intersectReadings(
           }
         } else if (heardNode.letters === null) {
           const heardEnd = heardIndex + heardNode.wordCount;
-          const { nodes } = heard.getReadings(heardEnd);
           states.push({
             textNodes: [textNode],
             textIndex,
-            heardNodes: nodes,
+            heardNodes: heard.getReadings(heardEnd),
             heardIndex: heardEnd,
           });
         } else if (

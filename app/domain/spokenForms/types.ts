@@ -2,18 +2,14 @@ import type { Language } from './createLanguage';
 import type { Term } from './createTerm';
 import type { ReadingNode } from './pattern';
 
-export interface Readings {
-  nodes: readonly ReadingNode[];
-  /** A 32-bit hash set of the nodes' first letters. Disjoint sets rule out a match cheaply. */
-  initialBits: number;
-}
-
 /** A word lattice: a sequence of words with every way to read them aloud. */
 export interface Lattice {
   language: Language;
   terms: readonly Term[];
   /** Returns the readings that start at the word `index`. They are built on first use. */
-  getReadings: (index: number) => Readings;
+  getReadings: (index: number) => readonly ReadingNode[];
+  /** A 32-bit hash set of those readings' first letters. Disjoint sets rule out a match cheaply. */
+  getInitialBits: (index: number) => number;
 }
 
 /** The two word sequences that are compared. */

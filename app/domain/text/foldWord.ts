@@ -20,6 +20,13 @@ const CYRILLIC_ACCENT_PATTERN = /(?<=[аеиіоуыэюя])[\u0300\u0301]|(?<=�
 const OPTIONAL_MARK_PATTERN =
   /[\u0591-\u05BD\u05BF\u05C1\u05C2\u05C4\u05C5\u05C7\u064B-\u0652\u0670\u06D6-\u06ED]|(?<=\u0627[\u064B-\u0652]{0,2})[\u0653-\u0655]|\u0640|\u200C|\u200D/g;
 
+/** The nukta of Hindi loanwords, which everyday spelling omits. On ड and ढ it makes another letter. */
+const OPTIONAL_NUKTA_PATTERN = /(?<=[कखगजफ])\u093C/g;
+
+/** A candrabindu, or a nasal before a consonant of its class. Both are also written as anusvara. */
+const NASAL_PATTERN = /\u0901|ङ्(?=[क-घ])|ञ्(?=[च-झ])|ण्(?=[ट-ढ])|न्(?=[त-ध])|म्(?=[प-भ])/g;
+const ANUSVARA = '\u0902';
+
 const VARIANTS_BY_REPLACEMENT = {
   "'": '’‘ʼ`´′׳',
   '"': '״',
@@ -63,6 +70,8 @@ export function foldWord(word: string, locale: string): string {
   return convertDigitsToAscii(unaccentedWord)
     .replace(CYRILLIC_ACCENT_PATTERN, '')
     .replace(OPTIONAL_MARK_PATTERN, '')
+    .replace(OPTIONAL_NUKTA_PATTERN, '')
+    .replace(NASAL_PATTERN, ANUSVARA)
     .replace(VARIANT_PATTERN, (variant) => REPLACEMENTS.get(variant) ?? variant)
     .normalize('NFC');
 }

@@ -3,11 +3,13 @@ import { isUpperCase } from './scripts';
 
 /** Word pastes its bullets as private-use characters, or as "o" before a tab. */
 const BULLET_PATTERN = /^(?:[•◦▪▫‣⁃●○■□◆❖►▶➢➤✓✔☐·・\uE000-\uF8FF]\uFE0F?|[-*+–](?=\s)|o(?=\t))/;
-const SPEAKER_LABEL_PATTERN = /^(\*\*|)\p{Lu}[\p{Lu}\p{M}\d\s.'’#&-]{0,30}(?::\1|\1:)(?=\s|$)/u;
+const SPEAKER_LABEL_PATTERN =
+  /^(\*\*|)\p{Lu}[\p{Lu}\p{M}\d\s.'’#&-]{0,30}(?:\([^()]{1,40}\))?(?::\1|\1:)(?=\s|$)/u;
 const LIST_NUMBER_PATTERNS = [
   /^\(?\d{1,3}(?:\.\d{1,2}){0,3}(?:\\?[.)](?![\d.ªº°])|[、）])/,
   /^\(?(?:[a-h]|[ivx]{1,4})[.)](?=\s)/,
-  /^[A-H][.)](?=\s)/,
+  // With Q, this also covers the questions and answers of a court transcript.
+  /^[A-HQ][.)](?=\s)/,
   /^[IVX]{1,5}[.)](?=\s|$)/,
 ];
 const MARKER_PATTERNS = [BULLET_PATTERN, ...LIST_NUMBER_PATTERNS, SPEAKER_LABEL_PATTERN];

@@ -40,6 +40,18 @@ describe('ops', () => {
     ]);
   });
 
+  it('substitutes a filler that takes the position of one word', () => {
+    expect(listNonMatches(scoreText('the light fell', 'the like fell'))).toEqual([
+      { index: 1, type: 'sub', heard: 'like' },
+    ]);
+  });
+
+  it('matches a filler word of the text between two misses', () => {
+    expect(
+      listOpIndexes(scoreText('my love is like a rose', 'my love was like the rose'), 'match'),
+    ).toEqual([0, 1, 3, 5]);
+  });
+
   it('substitutes a whole heard number for one word', () => {
     expect(listNonMatches(scoreText('all 20 guests', 'all twenty five guests'))).toEqual([
       { index: 1, type: 'sub', heard: 'twenty five' },
@@ -73,6 +85,8 @@ describe('alignment', () => {
     ['all 25 guests', 'all twenty twenty five guests'],
     ['all 200 guests', 'all two hundred two hundred guests'],
     ['all 25 guests', 'all twenty um five guests'],
+    ['all 25 guests', 'all twenty you know five guests'],
+    ['we raised $2.5M', 'we raised two point five like million dollars'],
     ['Ah, distinctly I remember', 'um ah distinctly I remember'],
     ['four score', 'testing one two three four score'],
     ['one two three four', 'one two seven three four five'],
@@ -92,10 +106,29 @@ describe('alignment', () => {
 });
 
 describe('stopping early', () => {
-  it('turns scattered matches after the last run of three into extras', () => {
-    const score = scoreText(SPEECH, `${sliceSpeech(0, 9)} um and that is all for today`);
-    expect(score).toMatchObject({ scorePct: 15, notReachedIndex: 9, reachedLastLine: false });
-    expect(listOpIndexes(score, 'extra')).toEqual([9, 9, 9, 9, 9, 9, 9]);
+  const withAdLib = `${sliceSpeech(0, 9)} um and that is all for today`;
+
+  it('reaches only the last run of three matches', () => {
+    expect(scoreText(SPEECH, withAdLib)).toMatchObject({
+      scorePct: 15,
+      notReachedIndex: 9,
+      reachedLastLine: false,
+    });
+  });
+
+  it('turns scattered matches after that run into extras', () => {
+    expect(listOpIndexes(scoreText(SPEECH, withAdLib), 'extra')).toEqual([9, 9, 9, 9, 9, 9, 9]);
+  });
+
+  it('does not credit a restart to later text that shares its words', () => {
+    const opening = 'we go to the hills and we go to the sea at dawn';
+    const body = `${opening} so they go to the town or the hills while we sleep by the sea in tents`;
+    expect(scoreText(`${body} ${SPEECH}`, `${opening} ${opening}`).notReachedIndex).toBe(13);
+  });
+
+  it('credits the last word after a filler that the later text contains', () => {
+    const body = `${sliceSpeech(0, 24)} As you know, it did.`;
+    expect(scoreText(body, 'now we are you know engaged').notReachedIndex).toBe(4);
   });
 
   it('treats a short remainder as ordinary drops', () => {

@@ -16,12 +16,25 @@ const NUMBERS = [
   ['Henry VIII', 'Henry the eighth'],
   ['World War I', 'world war one'],
   ['10-20%', 'ten to twenty percent'],
+  ['10-20%', '10% to 20%'],
+  ['500,000', 'half a million'],
+  ['250,000', 'a quarter of a million'],
+  ['10k+', 'ten thousand plus'],
+  ['4.8/5', 'four point eight out of five'],
+  ['Scene i', 'scene one'],
   ['(415) 555-0142', '4155550142'],
 ];
 
 const MONEY_AND_UNITS = [
   ['$2.5M', '$2.5 million'],
   ['$2.5M', '$2,500,000'],
+  ['$5M', 'five million'],
+  ['$2.5M', 'two and a half million'],
+  ['$50,000', 'fifty grand'],
+  ['5 MW', 'five megawatts'],
+  ['5 mW', 'five milliwatts'],
+  ['2 mL', 'two milliliters'],
+  ["6'2", 'six foot two'],
   ['$5-10M', 'five to ten million dollars'],
   ['$4.05', 'four dollars and five cents'],
   ['$19.99', 'nineteen ninety nine'],
@@ -39,10 +52,18 @@ const TIMES_AND_DATES = [
   ['5pm', '5:00 PM'],
   ['12:45', 'a quarter to one'],
   ['11 p.m.', 'eleven at night'],
+  ['9:00-10:30', 'nine to ten thirty'],
   ['12 pm', 'noon'],
   ['July 4, 1776', 'the fourth of July seventeen seventy six'],
   ['2024-03-05', 'March fifth twenty twenty four'],
   ['10/06/2005', 'Oct. 6th 2005'],
+];
+
+const REFERENCES = [
+  ['John 3:16', 'John three sixteen'],
+  ['John 3:16', 'John chapter three verse sixteen'],
+  ['1 Cor. 13:4-7', 'first Corinthians 13 verses 4 through 7'],
+  ['Ps. 23', 'Psalm twenty three'],
 ];
 
 const SPELLINGS = [
@@ -60,11 +81,16 @@ const SPELLINGS = [
   ["o'er", 'over'],
   ["heav'n", 'heaven'],
   ['their', "they're"],
+  ['your', "you're"],
+  ['plan B', 'plan be'],
+  ['Jon', 'John'],
+  ['blest', 'blessed'],
+  ["th'oppressor's", "the oppressor's"],
   ['to', '2'],
   ["company's", 'companies'],
 ];
 
-describe.each([...NUMBERS, ...MONEY_AND_UNITS, ...TIMES_AND_DATES, ...SPELLINGS])(
+describe.each([...NUMBERS, ...MONEY_AND_UNITS, ...TIMES_AND_DATES, ...REFERENCES, ...SPELLINGS])(
   '"%s" and "%s"',
   (first, second) => {
     it('match when the first is the text', () => {
@@ -97,7 +123,18 @@ it.each([
   ['and', 'an'],
   ['our', 'or'],
   ['I', 'one'],
+  ['I', 'in'],
+  ['thin', 'thing'],
   ['1', 'a'],
 ])('does not match the word "%s" with "%s"', (body, transcript) => {
   expect(scoreText(body, transcript).scorePct).toBe(0);
+});
+
+it.each([
+  ['i’ the sun', 'in the sun'],
+  ["rock 'n' roll", 'rock and roll'],
+  ["goin' home", 'going home'],
+  ["James' car", "James's car"],
+])('matches the elision in "%s" with "%s"', (body, transcript) => {
+  expect(scoreText(body, transcript).scorePct).toBe(100);
 });

@@ -1,12 +1,13 @@
 import { toCardinal, toOrdinal } from 'n2words/en-US';
 
-import { respellEnglish } from './respellEnglish';
+import { expandEnglishElision, respellEnglish } from './respellEnglish';
 import { createTemplateMap, type LanguageTable, type Template } from './types';
 
 function addVariants(words: string): Template {
   return words
     .replace(/(hundred|thousand|illion)(?= )/g, '$1 and?')
     .replace(/^one(?= )/, 'one|a?')
+    .replace(/thousand$/, 'thousand|grand')
     .replace(/^zero$/, 'zero|oh|o|nought|nil');
 }
 
@@ -18,6 +19,7 @@ export const ENGLISH: LanguageTable = {
   hasDecimalComma: false,
   decimalPoint: 'point|dot',
   hesitations: 'um|umm|uh|er|erm|ah|hmm',
+  fillers: 'you-know|i-mean|sort-of|kind-of|like|so|well|okay|right|actually|basically|sorry',
   minus: 'minus|negative',
   conjunction: 'and',
   article: 'a|an',
@@ -25,7 +27,7 @@ export const ENGLISH: LanguageTable = {
   rangeLink: 'to|through|till|until|and|or',
   hundreds: '{high} {paddedLow}, {high} hundred {andLow}',
   digitRepeats: { 2: 'double', 3: 'triple' },
-  scales: { 3: 'thousand', 6: 'million', 9: 'billion', 12: 'trillion' },
+  scales: { 3: 'thousand|grand', 6: 'million', 9: 'billion', 12: 'trillion' },
   fraction: '{numerator} {ordinal} s?, {numerator} over|out-of|in {cardinal}',
   fractionLink: 'of? a|an',
   denominators: { 2: 'half|halves', 4: 'quarter s?' },
@@ -37,7 +39,8 @@ export const ENGLISH: LanguageTable = {
     peso = peso s?; franc = swiss? franc s?; lira = lira|liras|lire; bitcoin = bitcoin s?`),
   subunits: createTemplateMap('default = cent s?; pound = pence|penny|p; rupee = paise|paisa'),
   metricPrefixes: createTemplateMap(`
-    t = tera; g = giga; k = kilo; d = deci; c =  centi; m = milli|mega; μ = micro; n = nano`),
+    t = tera; g = giga; m = mega; k = kilo; d = deci; c = centi; milli = milli
+    μ = micro; n = nano`),
   metricUnits: createTemplateMap(`
     m = meter s?; g = gram s?; l = liter s?; s = second s?; w = watt s?; wh = watt-hour s?
     v = volt s?; hz = hertz; b = byte|bit s?; bps = bit|byte s? per-second; j = joule s?
@@ -78,9 +81,16 @@ export const ENGLISH: LanguageTable = {
   yearLink: 'of',
   months: 'january february march april may june july august september october november december',
   weekdays: 'monday tuesday wednesday thursday friday saturday sunday',
+  chapterAndVerse: 'chapter? {chapter} and? verse|verses {verses}',
+  books:
+    'genesis exodus leviticus numbers deuteronomy joshua judges samuel kings chronicles nehemiah ' +
+    'esther psalm psalms proverbs ecclesiastes isaiah jeremiah lamentations ezekiel daniel hosea ' +
+    'obadiah micah nahum habakkuk zephaniah haggai zechariah malachi maccabees matthew john ' +
+    'romans corinthians galatians ephesians philippians colossians thessalonians timothy titus ' +
+    'philemon hebrews peter revelation',
   abbreviations: createTemplateMap(`
     & = and; + = plus|and; = = equals|is; @ = at; # = number|hashtag; § = section; № = number
-    × = times|by; x = by; ÷ = divided-by; ± = plus or? minus; . = dot|point; / = slash|or
+    × = times|by; x = by; ÷ = divided-by; ± = plus or? minus; . = dot|point; / = slash|or|out-of
     - = dash; : = to|on|colon; mr = mister; mrs = missus|misses; ms = miz|miss; messrs = messieurs
     dr = doctor|drive; prof = professor; st = saint|street; jr = junior; sr = senior|sister
     rev = reverend; hon = honorable; gov = governor; sen = senator; rep = representative
@@ -89,7 +99,7 @@ export const ENGLISH: LanguageTable = {
     hwy = highway; apt = apartment; sq = square; cu = cubic; inc = incorporated; corp = corporation
     co = company; ltd = limited; bros = brothers; dept = department; govt = government
     univ = university; eg = for example|instance; ie = that-is; etc = et-cetera|and-so-on
-    vs = versus|v; v = versus; approx = approximately; aka = also-known-as; avg = average
+    vs = versus|v; v = versus|version|verse; approx = approximately; aka = also-known-as; avg = average
     asap = as-soon-as-possible; yoy = year over|on year; vol = volume; ch = chapter; fig = figure
     p = page; pp = pages; jan = january; feb = february; apr = april; aug = august; sep = september
     sept = september; oct = october; nov = november; dec = december; ok = okay; alright = all-right
@@ -97,7 +107,12 @@ export const ENGLISH: LanguageTable = {
     q4 = the? fourth-quarter of?; h1 = the? first-half of?; h2 = the? second-half of?
     1q = the? first-quarter of?; 2q = the? second-quarter of?; 3q = the? third-quarter of?
     4q = the? fourth-quarter of?; 9/11 = nine-eleven
-    fy = fiscal year?; th = the; thro = through; tho = though; altho = although; til = till`),
-  numberLabels: createTemplateMap('no = number; nos = numbers; c = circa; art = article'),
+    fy = fiscal year?; mom = month over|on month; qoq = quarter over|on quarter; ' = foot|feet
+    det = detective; ofc = officer; atty = attorney; wwi = world-war-one; wwii = world-war-two
+    ww = world-war; th = the; thro = through; tho = though; altho = although; til = till`),
+  numberLabels: createTemplateMap(
+    'no = number; nos = numbers; c = circa; art = article; vv = verses; ex = exhibit',
+  ),
+  expandElision: expandEnglishElision,
   respell: respellEnglish,
 };

@@ -27,12 +27,13 @@ export const FRENCH: LanguageTable = {
   hasDecimalComma: true,
   decimalPoint: 'virgule|point',
   hesitations: 'euh|hum',
+  fillers: 'ben|bah|bon|genre|enfin|alors|voilà|quoi|en-fait|du-coup|pardon',
   minus: 'moins',
   conjunction: 'et',
   rangeLink: 'à|au|et',
   unitLink: 'de|d',
   hundreds: '{high} cent s? {andLow}',
-  scales: { 3: 'mille', 6: 'million s?', 9: 'milliard s?', 12: 'billion s?' },
+  scales: { 1: 'vingts', 3: 'mille', 6: 'million s?', 9: 'milliard s?', 12: 'billion s?' },
   fraction: '{numerator} {ordinal}, {numerator} sur {cardinal}',
   denominators: { 2: 'demi e? s?', 3: 'tiers', 4: 'quart s?' },
   priceWithoutCurrency: '{amount} {cents}',
@@ -45,7 +46,8 @@ export const FRENCH: LanguageTable = {
     'default = centime s?; dollar = centime|cent|sou s?; pound = penny|pence',
   ),
   metricPrefixes: createTemplateMap(`
-    t = téra; g = giga; k = kilo; d = déci; c =  centi; m = milli|méga; μ = micro; n = nano`),
+    t = téra; g = giga; m = méga; k = kilo; d = déci; c = centi; milli = milli
+    μ = micro; n = nano`),
   metricUnits: createTemplateMap(`
     m = mètre s?; g = gramme s?; l = litre s?; s = seconde s?; w = watt s?; wh = watt s? heure s?
     v = volt s?; hz = hertz; o = octet s?; b = bit s?`),
@@ -76,6 +78,7 @@ export const FRENCH: LanguageTable = {
   date: '{day} {month}|{monthNumber}',
   months: 'janvier février mars avril mai juin juillet août septembre octobre novembre décembre',
   weekdays: 'lundi mardi mercredi jeudi vendredi samedi dimanche',
+  chapterAndVerse: 'chapitre? {chapter} verset s? {verses}',
   abbreviations: createTemplateMap(`
     & = et; + = plus; = = égal e?; @ = arobase; # = numéro; × = fois; x = fois; ÷ = divisé-par
     . = point; / = slash|sur; - = tiret; m = monsieur; mr = monsieur; mm = messieurs; mme = madame
@@ -85,4 +88,6 @@ export const FRENCH: LanguageTable = {
     etc = et cetera|caetera; pex = par-exemple; cad = cest-à-dire; env = environ; p = page
     dres = docteures; prs = professeurs; sts = saints; stes = saintes`),
   numberLabels: createTemplateMap('no = numéro; n° = numéro; art = article; chap = chapitre'),
+  // The plural endings of "amis" and "parlent" are silent, but "les" differs from "le".
+  respell: (key) => [key.replace(/(?<=..)(?<!^.e)s$|(?<=.{3}(?<!em)e)nt$/, '').replaceAll("'", '')],
 };

@@ -20,6 +20,7 @@ export const GERMAN: LanguageTable = {
   hasDecimalComma: true,
   decimalPoint: 'komma|punkt',
   hesitations: 'äh|ähm|hm',
+  fillers: 'also|halt|eben|ja|naja|quasi|sozusagen|genau|okay',
   minus: 'minus',
   conjunction: 'und',
   regnalArticle: 'der|die|des|dem|den',
@@ -35,7 +36,8 @@ export const GERMAN: LanguageTable = {
     franc = schweizer? franken; lira = lira|lire; bitcoin = bitcoin s?`),
   subunits: createTemplateMap('default = cent s?; pound = penny|pence; franc = rappen'),
   metricPrefixes: createTemplateMap(`
-    t = tera; g = giga; k = kilo; d = dezi; c =  zenti; m = milli|mega; μ = mikro; n = nano`),
+    t = tera; g = giga; m = mega; k = kilo; d = dezi; c = zenti; milli = milli
+    μ = mikro; n = nano`),
   metricUnits: createTemplateMap(`
     m = meter n?; g = gramm; l = liter n?; s = sekunde n?; w = watt; wh = wattstunde n?; v = volt
     hz = hertz; b = byte|bit s?; j = joule; cal = kalorie n?`),
@@ -61,6 +63,7 @@ export const GERMAN: LanguageTable = {
       45: 'viertel-vor|dreiviertel {nextHour}',
     },
     offsetLinks: 'nach|vor',
+    hourPrefixes: 'halb|viertel|dreiviertel',
     am: 'morgens|früh|vormittags',
     pm: 'mittags|nachmittags|abends',
     night: 'nachts',
@@ -70,6 +73,7 @@ export const GERMAN: LanguageTable = {
   date: '{day} {month}|{monthNumber}',
   months: 'januar februar märz april mai juni juli august september oktober november dezember',
   weekdays: 'montag dienstag mittwoch donnerstag freitag samstag sonntag',
+  chapterAndVerse: 'kapitel? {chapter} vers e? {verses}',
   abbreviations: createTemplateMap(`
     & = und; + = plus; = = ist? gleich; @ = at; # = nummer; § = paragraf|paragraph; × = mal
     x = mal; ÷ = geteilt? durch; . = punkt; / = schrägstrich; - = strich|bindestrich; : = zu

@@ -24,6 +24,7 @@ export const ITALIAN: LanguageTable = {
   hasDecimalComma: true,
   decimalPoint: 'virgola|punto',
   hesitations: 'eh|ehm',
+  fillers: 'cioè|allora|tipo|insomma|diciamo|ecco|praticamente',
   minus: 'meno',
   conjunction: 'e',
   rangeLink: 'a|al|e',
@@ -38,7 +39,8 @@ export const ITALIAN: LanguageTable = {
     lira = lir a|e; bitcoin = bitcoin`),
   subunits: createTemplateMap('default = centesim o|i, cent; pound = penny|pence'),
   metricPrefixes: createTemplateMap(`
-    t = tera; g = giga; k = chilo|kilo; d = deci; c =  centi; m = milli|mega; μ = micro; n = nano`),
+    t = tera; g = giga; m = mega; k = chilo|kilo; d = deci; c = centi; milli = milli
+    μ = micro; n = nano`),
   metricUnits: createTemplateMap(`
     m = metr o|i; g = gramm o|i; l = litr o|i; s = second o|i; w = watt; wh = wattor a|e; v = volt
     hz = hertz; b = byte|bit`),
@@ -70,6 +72,7 @@ export const ITALIAN: LanguageTable = {
   months:
     'gennaio febbraio marzo aprile maggio giugno luglio agosto settembre ottobre novembre dicembre',
   weekdays: 'lunedì martedì mercoledì giovedì venerdì sabato domenica',
+  chapterAndVerse: 'capitolo? {chapter} versett o|i {verses}',
   abbreviations: createTemplateMap(`
     & = e; + = più; = = uguale a?; @ = chiocciola; # = numero; × = per; x = per; ÷ = diviso
     . = punto; / = barra; - = trattino; : = a; sig = signor e?; sigra = signora; signa = signorina
@@ -78,4 +81,6 @@ export const ITALIAN: LanguageTable = {
     egr = egregio; gent = gentile; s = san|santo|santa; ecc = eccetera; es = esempio; ca = circa
     pag = pagina; tel = telefono; ac = avanti-cristo; dc = dopo-cristo`),
   numberLabels: createTemplateMap('n = numero; n° = numero; art = articolo; cap = capitolo'),
+  // An initial h is silent: "hanno" and "anno".
+  respell: (key) => [key.replace(/\bh(?=[ao])|'/g, '')],
 };

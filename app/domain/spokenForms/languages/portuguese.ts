@@ -8,7 +8,7 @@ const TRILLION = 1e12;
 /** Adds feminine forms and Brazilian spellings to the European spelling from n2words. */
 function spellLongScale(value: number): Template {
   return toCardinal(value)
-    .replace(/^um mil /, 'mil ')
+    .replace(/^(um )?mil\b/, 'um? mil')
     .replace(/(mil|ão|ões) (e )?/g, '$1 e? ')
     .replace(/\bum\b/g, 'um|uma')
     .replaceAll('dois', 'dois|duas')
@@ -31,12 +31,14 @@ export const PORTUGUESE: LanguageTable = {
   spellOrdinal: (value) =>
     toOrdinal(value)
       .replace('tricent', 'tri|tre cent')
+      .replace('sexcent', 'sex|seis cent')
       .replace('septua', 'se p? tua')
       .replace(/o(?= |$)/g, ' o|a|os|as'),
   ordinalSuffix: /^(°|[oa]s?)$/,
   hasDecimalComma: true,
   decimalPoint: 'vírgula|ponto',
   hesitations: 'ahn|hum',
+  fillers: 'tipo|né|então|assim|bem|pronto|quer-dizer',
   minus: 'menos',
   conjunction: 'e',
   rangeLink: 'a|até|e',
@@ -57,7 +59,8 @@ export const PORTUGUESE: LanguageTable = {
     peso = peso s?; franc = franco s?; lira = lira s?; bitcoin = bitcoin s?`),
   subunits: createTemplateMap('default = centavo|cêntimo s?; pound = pêni|pence'),
   metricPrefixes: createTemplateMap(`
-    t = tera; g = giga; k = quilo|kilo; d = deci; c =  centi; m = mili|mega; μ = micro; n = nano`),
+    t = tera; g = giga; m = mega; k = quilo|kilo; d = deci; c = centi; milli = mili
+    μ = micro; n = nano`),
   metricUnits: createTemplateMap(`
     m = metro s?; g = grama s?; l = litro s?; s = s? segundo s?; w = watt s?; wh = watt s? hora s?
     v = volt s?; hz = hertz; b = byte|bit s?`),
@@ -89,6 +92,7 @@ export const PORTUGUESE: LanguageTable = {
   months:
     'janeiro fevereiro março abril maio junho julho agosto setembro outubro novembro dezembro',
   weekdays: 'segunda terça quarta quinta sexta sábado domingo',
+  chapterAndVerse: 'capítulo? {chapter} versículo s? {verses}',
   abbreviations: createTemplateMap(`
     & = e; + = mais; = = igual a?; @ = arroba; # = número; § = parágrafo; × = vezes; x = vezes|por
     ÷ = dividido-por; . = ponto; / = barra; - = traço|hífen; : = a|para; sr = senhor

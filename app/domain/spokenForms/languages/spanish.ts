@@ -12,6 +12,7 @@ function spellOrdinal(value: number): Template {
   const isWholeThousands = value > 1000 && value < 1e6 && value % 1000 === 0;
   return (isWholeThousands ? `${toCardinal(value).replaceAll(' ', '')}ésimo` : toOrdinal(value))
     .replace(/[a-z]+cent/, (stem) => ORDINAL_STEMS.get(stem) ?? stem)
+    .replace('séptim', 'sé p? tim')
     .replace(/^décimo primero$/, '$&, undécimo')
     .replace(/^décimo segundo$/, '$&, duodécimo')
     .replace(/(?<=primer|tercer)o\b|o(?= octavo)/g, ' o|a|os|as?')
@@ -21,13 +22,17 @@ function spellOrdinal(value: number): Template {
 export const SPANISH: LanguageTable = {
   spellCardinal: (value) =>
     toCardinal(value)
-      .replace(/(\S*)uno\b/g, '$1uno|$1un|$1una')
+      .replaceAll(' y ', ' y|i ')
+      .replaceAll('dieci', 'dieci|diez-y ')
+      .replaceAll('veinti', 'veinti|veinte-y ')
+      .replace(/uno\b/g, 'uno|un|una')
       .replaceAll('ientos', 'ient os|as'),
   spellOrdinal,
   ordinalSuffix: /^(°|er|(er|[rdtmvn])?[oa]s?)$/,
   hasDecimalComma: true,
   decimalPoint: 'coma|punto|con',
   hesitations: 'eh|em|mm',
+  fillers: 'este|pues|bueno|o-sea|vale|digamos|en-plan|perdón',
   minus: 'menos',
   conjunction: 'y|con',
   rangeLink: 'a|al|hasta|y',
@@ -51,7 +56,8 @@ export const SPANISH: LanguageTable = {
     lira = lira s?; bitcoin = bitcoin s|es?`),
   subunits: createTemplateMap('default = centavo|céntimo s?; pound = penique s?'),
   metricPrefixes: createTemplateMap(`
-    t = tera; g = giga; k = kilo; d = deci; c =  centi; m = mili|mega; μ = micro; n = nano`),
+    t = tera; g = giga; m = mega; k = kilo; d = deci; c = centi; milli = mili
+    μ = micro; n = nano`),
   metricUnits: createTemplateMap(`
     m = metro s?; g = gramo s?; l = litro s?; s = segundo s?; w = vatio|watt s?
     wh = vatio s? por? hora; v = voltio s?; hz = hercio s?; b = byte|bit s?`),
@@ -85,6 +91,7 @@ export const SPANISH: LanguageTable = {
   months:
     'enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre',
   weekdays: 'lunes martes miércoles jueves viernes sábado domingo',
+  chapterAndVerse: 'capítulo? {chapter} versículo s? {verses}',
   abbreviations: createTemplateMap(`
     & = y; + = más; = = es? igual a?; @ = arroba; # = número; × = por; x = por; ÷ = entre
     . = punto; / = barra; - = guion; : = a; sr = señor; sra = señora; srta = señorita
@@ -94,4 +101,6 @@ export const SPANISH: LanguageTable = {
     etc = etcétera; pej = por-ejemplo; aprox = aproximadamente; eeuu = estados-unidos
     pag = página; num = número; tel = teléfono; ac = antes-de-cristo; dc = después-de-cristo`),
   numberLabels: createTemplateMap('no = número; n° = número; art = artículo; cap = capítulo'),
+  // An h is silent, and b and v are one sound: "hecho" and "echo", "tubo" and "tuvo".
+  respell: (key) => [key.replace(/(?<!c)h(?=[aeiou])|'/g, '').replaceAll('v', 'b')],
 };

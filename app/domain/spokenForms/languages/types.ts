@@ -24,6 +24,8 @@ interface TimeTable {
   byMinute: Partial<Record<number, Template>>;
   /** Words that join an hour and an offset from it: the "past" of "ten past eight". */
   offsetLinks: Template;
+  /** Words that change the hour after them: the "halb" of "halb zwölf". */
+  hourPrefixes?: Template;
   /** `am` and `pm` must share no reading, or 8 a.m. would match 8 p.m. */
   am: Template;
   pm: Template;
@@ -46,6 +48,8 @@ export interface LanguageTable {
   decimalPoint: Template;
   /** Sounds that are left out of the alignment: "um". */
   hesitations?: Template;
+  /** One or two ordinary words that speakers also insert without meaning: "you know". */
+  fillers?: Template;
   minus?: Template;
   /** The "and" of "two dollars and five cents". */
   conjunction?: Template;
@@ -76,8 +80,11 @@ export interface LanguageTable {
   /** Names of a currency's hundredth, by the same identifiers and under `default`. */
   subunits?: TemplateMap;
   units?: TemplateMap;
+  /** Reads `30%` in a table without `units`. Variable: `amount`. */
+  percentage?: Template;
   /** Units that take one of `metricPrefixes`. */
   metricUnits?: TemplateMap;
+  /** The key `m` is mega, and milli has the key `milli`. */
   metricPrefixes?: TemplateMap;
   /** Readings of a unit with an exponent, by exponent. Variable: `unit`. */
   unitPowers?: Partial<Record<number, Template>>;
@@ -92,10 +99,16 @@ export interface LanguageTable {
   months?: string;
   /** Names separated by spaces. */
   weekdays?: string;
+  /** Reads a scripture reference such as `3:16`. Variables: `chapter` and `verses`. */
+  chapterAndVerse?: Template;
+  /** Books of scripture, separated by spaces. */
+  books?: string;
   /** Abbreviations and symbols. */
   abbreviations?: TemplateMap;
   /** Words that are abbreviations only before a number: the `No.` of `No. 5`. */
   numberLabels?: TemplateMap;
+  /** Returns the full forms of a folded word that has an apostrophe at either end: `goin'`. */
+  expandElision?: (key: string) => string[];
   /** Returns other spellings of a folded word. The default removes its apostrophes. */
   respell?: (key: string) => string[];
 }

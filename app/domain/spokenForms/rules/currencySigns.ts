@@ -19,3 +19,10 @@ export const CURRENCY_BY_SIGN: ReadonlyMap<string, string> = new Map(
     signs.split(' ').map((sign) => [sign, currency] as const),
   ),
 );
+
+/** Returns the currency of the sign or code in the folded word `key`: `$5m`, `m€`, `chf`. */
+export function findCurrency(key: string): string | undefined {
+  const [prefix = ''] = /^\D*/.exec(key) ?? [];
+  const [sign = ''] = /\p{Sc}/u.exec(key) ?? [];
+  return CURRENCY_BY_SIGN.get(prefix) ?? CURRENCY_BY_SIGN.get(sign);
+}

@@ -11,6 +11,11 @@ import {
 } from './readInteger';
 
 const FRACTION = /^(?:(\d{1,9})[ -])?(\d{1,9}) ?\/ ?(\d{1,9})$/;
+const FRACTION_BY_DECIMALS = new Map([
+  ['25', '1/4'],
+  ['5', '1/2'],
+  ['75', '3/4'],
+]);
 const LARGE_SCALE_EXPONENTS = [6, 9, 12];
 
 /** Reads `2/3` or `1 2/3`. */
@@ -20,17 +25,24 @@ function readFraction(text: string, language: Language): Pattern | null {
   const { read, table } = language;
   const isOne = top === '1';
   const numerator = choice(readCardinal(Number(top), language), isOne ? read(table.article) : null);
+  const denominator = read(table.denominators?.[Number(bottom)]);
+  const withoutNumerator = isOne ? denominator : null;
   const fraction = choice(
     read(table.fraction, {
       numerator,
       ordinal: readOrdinal(Number(bottom), language),
       cardinal: readCardinal(Number(bottom), language),
     }),
-    sequence(isOne ? optional(numerator) : numerator, read(table.denominators?.[Number(bottom)])),
+    sequence(numerator, denominator),
   );
-  if (whole === undefined) return fraction;
-  const conjunction = optional(read(table.conjunction));
-  return sequence(readCardinal(Number(whole), language), conjunction, fraction);
+  if (whole === undefined) return choice(fraction, withoutNumerator);
+
+  // Without both the conjunction and the numerator, `3 1/4` would read as "three quarters".
+  const conjunction = read(table.conjunction);
+  return sequence(
+    readCardinal(Number(whole), language),
+    choice(sequence(optional(conjunction), fraction), sequence(conjunction, withoutNumerator)),
+  );
 }
 
 export function readDecimal(decimal: Decimal, language: Language): Pattern | null {
@@ -39,6 +51,7 @@ export function readDecimal(decimal: Decimal, language: Language): Pattern | nul
   if (decimals === '') return integer;
 
   const significant = shiftDecimal(decimal, 0);
+  const fraction = FRACTION_BY_DECIMALS.get(decimals);
   const readDecimals = (digits: string) =>
     sequence(
       significant.whole === '' ? optional(integer) : integer,
@@ -52,11 +65,11 @@ export function readDecimal(decimal: Decimal, language: Language): Pattern | nul
   return choice(
     readDecimals(decimals),
     significant.decimals === decimals ? null : readDecimal(significant, language),
-    decimals === '5' ? readFraction(`${significant.whole} 1/2`.trim(), language) : null,
+    fraction ? readFraction(`${significant.whole} ${fraction}`.trim(), language) : null,
   );
 }
 
-/** Reads 2500000 as "two point five million". */
+/** Reads 2500000 as "two point five million", and 500000 as "half a million". */
 function readWithScaleWord(decimal: Decimal, language: Language): Pattern | null {
   const exponents = LARGE_SCALE_EXPONENTS.filter((exponent) => decimal.whole.length >= exponent);
   return choice(
@@ -64,7 +77,9 @@ function readWithScaleWord(decimal: Decimal, language: Language): Pattern | null
       const mantissa = shiftDecimal(decimal, -exponent);
       if (mantissa.decimals.length > 3) return null;
       const { read, table } = language;
-      const link = optional(read(table.unitLink));
+      const link = optional(
+        choice(read(table.unitLink), mantissa.whole === '' ? read(table.fractionLink) : null),
+      );
       return sequence(readDecimal(mantissa, language), link, read(table.scales?.[exponent]));
     }),
   );

@@ -6,7 +6,7 @@ const MAX_CARDINAL_DIGITS = 15;
 const MIN_PHONE_DIGITS = 6;
 
 export function readCardinal(value: number, language: Language): Pattern | null {
-  return language.read(language.table.spellCardinal(value));
+  return language.read(language.spellCardinal(value));
 }
 
 export function readOrdinal(value: number, language: Language): Pattern | null {

@@ -3,7 +3,7 @@ import { choice, optional, sequence, type Pattern } from '../pattern';
 import { readAmount } from './readAmount';
 import { readCardinal, readOrdinal } from './readInteger';
 
-const ORDINAL = /^(\d{1,3}(?:[.,]\d{3}){1,3}|(?:\d+\/)?\d{1,12})(\D*)$/;
+const ORDINAL = /^(\d{1,3}(?:[., ]\d{3}){1,3}|(?:\d+\/)?\d{1,12})(\D*)$/;
 const DECADE = /^'?(\d\d)?(\d0)'?s$/;
 const ROMAN_NUMERAL =
   /^(?![LCDM]\P{Lu}*$)(?=[IVXLCDM])(M{0,3}(?:C[MD]|D?C{0,3})(?:X[CL]|L?X{0,3})(?:I[XV]|V?I{0,3}))(\P{Lu}*)$/u;

@@ -77,15 +77,34 @@ function readUnsigned(quantity: Quantity, language: Language): Pattern | null {
   if (symbol === '') {
     return scale ? readScaledAmount(quantity, language) : readAmount(amount, language);
   }
+  if (symbol === '%' && table.percentage) {
+    return read(table.percentage, { amount: readAmount(amount, language) });
+  }
   const currency = CURRENCY_BY_SIGN.get(symbol);
   const unit = currency ? read(table.currencies?.get(currency)) : readUnit(symbol, language);
   if (unit === null) return null;
   const isFraction = /\/|^0?\.5$/.test(amount);
   const link = choice(read(table.unitLink), isFraction ? read(table.fractionLink) : null);
+  const linkedUnit = sequence(optional(link), unit);
+  // Speakers often omit the currency after a scale word: "we raised five million".
+  const isUnitOptional = currency !== undefined && (scale !== null || amount.endsWith('000'));
   return choice(
-    sequence(readScaledAmount(quantity, language), optional(link), unit),
+    sequence(
+      readScaledAmount(quantity, language),
+      isUnitOptional ? optional(linkedUnit) : linkedUnit,
+    ),
     scale ? null : readWithTrailingHalf(amount, unit, language),
     currency && !scale ? readPrice(amount, currency, language) : null,
+  );
+}
+
+/** Reads the start of `5-10%`, with or without the unit: "five to", "five percent to". */
+function readRangeStart(quantity: Quantity, language: Language): Pattern | null {
+  const { rangeStart: amount } = quantity;
+  if (amount === null) return SILENT;
+  return sequence(
+    choice(readAmount(amount, language), readUnsigned({ ...quantity, amount }, language)),
+    language.read(language.table.rangeLink),
   );
 }
 
@@ -96,9 +115,7 @@ export function readQuantity(text: string, language: Language): Pattern | null {
     ...parseQuantity(text, language).map((quantity) =>
       sequence(
         quantity.isNegative ? read(table.minus) : SILENT,
-        quantity.rangeStart === null
-          ? SILENT
-          : sequence(readAmount(quantity.rangeStart, language), read(table.rangeLink)),
+        readRangeStart(quantity, language),
         readUnsigned(quantity, language),
       ),
     ),

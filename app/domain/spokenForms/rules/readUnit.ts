@@ -1,14 +1,21 @@
 import type { Language } from '../createLanguage';
 import { choice, sequence, type Pattern } from '../pattern';
 
+/** The units whose folded prefix `m` is milli. `expandMilliPrefix` marks the others: `mW`, `mJ`. */
+const USUAL_MILLI_SYMBOL = /^m[mglsv]$/;
+
+/** Splits a folded `symbol` into its key in `metricPrefixes` and its key in `metricUnits`. */
+function splitPrefix(symbol: string): [prefix: string, unit: string] {
+  if (symbol.startsWith('milli')) return ['milli', symbol.slice('milli'.length)];
+  return [USUAL_MILLI_SYMBOL.test(symbol) ? 'milli' : symbol.charAt(0), symbol.slice(1)];
+}
+
 function readSimpleUnit(symbol: string, { read, table }: Language): Pattern | null {
+  const [prefix, unit] = splitPrefix(symbol);
   return choice(
     read(table.units?.get(symbol)),
     read(table.metricUnits?.get(symbol)),
-    sequence(
-      read(table.metricPrefixes?.get(symbol.charAt(0))),
-      read(table.metricUnits?.get(symbol.slice(1))),
-    ),
+    sequence(read(table.metricPrefixes?.get(prefix)), read(table.metricUnits?.get(unit))),
   );
 }
 

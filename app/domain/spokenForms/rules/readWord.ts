@@ -4,13 +4,22 @@ import { CURRENCY_BY_SIGN } from './currencySigns';
 import { readDate } from './readDate';
 import { readDecade, readWrittenOrdinal } from './readNumeral';
 import { readQuantity } from './readQuantity';
+import { readChapterAndVerse } from './readScripture';
 import { readTime } from './readTime';
 import { readUnit } from './readUnit';
 
-const NUMERIC_RULES = [readQuantity, readWrittenOrdinal, readDecade, readTime, readDate];
+const NUMERIC_RULES = [
+  readQuantity,
+  readWrittenOrdinal,
+  readDecade,
+  readTime,
+  readDate,
+  readChapterAndVerse,
+];
 
-/** A hyphen, slash or colon between two characters. A leading hyphen is a minus sign. */
-const SEPARATOR = /(?<=[\p{L}\p{N}%.])([-/:])(?=.)/u;
+/** A hyphen between two characters. A leading hyphen is a minus sign. */
+const HYPHEN = /(?<=[\p{L}\p{N}%.])(-)(?=.)/u;
+const SLASH_OR_COLON = /(?<=[\p{L}\p{N}%.])([/:])(?=.)/u;
 /** A number with at most one period, a run of letters, or any other character. */
 const SEGMENT = /(?:^[.,])?\d+(?:,\d+)*(?:\.\d+)?|[\p{L}\p{M}']+|./gu;
 const PLAIN_WORD = /^[\p{L}\p{M}']*$/u;
@@ -69,10 +78,14 @@ function readSegments(text: string, language: Language): Pattern | null {
   );
 }
 
-/** Reads one normalized word (see `normalizeNotation`) regardless of its neighbours. */
+/** Reads one normalized word (see `normalizeNotation`) regardless of its neighbors. */
 export function readWord(text: string, language: Language): Pattern | null {
   if (PLAIN_WORD.test(text)) return readSpellings(text, language);
-  const parts = text.split(SEPARATOR);
+  if (/^[^+]+\+$/.test(text)) {
+    return sequence(readWord(text.slice(0, -1), language), readSpellings('+', language));
+  }
+  // Hyphens are split first, so that `9:00-10:30` is a range of times.
+  const parts = text.split(HYPHEN.test(text) ? HYPHEN : SLASH_OR_COLON);
   return choice(
     /\d/.test(text)
       ? choice(readNumericExpression(text, language), readLongForms(text, language))

@@ -31,6 +31,8 @@ describe('parseText annotations', () => {
     ['¹Rise early. ²Walk to freedom³', ['¹', '²', '³']],
     ['MR. O’NEIL: We rest.', ['MR. O’NEIL:']],
     ['**JUDGE:** Sit down.', ['JUDGE:']],
+    ['HAMLET (aside): A little more', ['HAMLET (aside):']],
+    ['Q. Where?\nA. At home.', ['Q.', 'A.']],
     ['ROMEO:\nBut soft', ['ROMEO:']],
   ])('finds the annotations of %j', (body, expectedAnnotations) => {
     expect(parseAnnotations(body)).toEqual(expectedAnnotations);

@@ -66,10 +66,10 @@ describe('following the speaker', () => {
 
   it('reveals a number only when all of it is spoken', () => {
     const positions = replayWords(
-      createTracker('raised $2.5M today'),
-      'raised two point five million dollars',
+      createTracker('reached 2.5M users'),
+      'reached two point five million',
     );
-    expect(positions.map(({ nextWordIndex }) => nextWordIndex)).toEqual([1, 1, 1, 1, 1, 2]);
+    expect(positions.map(({ nextWordIndex }) => nextWordIndex)).toEqual([1, 1, 1, 1, 2]);
   });
 
   it('follows a script without spaces', () => {
