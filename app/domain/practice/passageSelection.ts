@@ -1,4 +1,4 @@
-import { getSectionWordRange } from '../text/ranges';
+import { getRangeLength, getSectionWordRange } from '../text/ranges';
 import type { IndexRange, ParsedText } from '../text/types';
 
 export interface PassageSelection {
@@ -6,6 +6,14 @@ export interface PassageSelection {
   sectionRange: IndexRange | null;
   /** Ranges of line indexes. Unless empty, they are practiced instead of the sections. */
   weakLineRanges: readonly IndexRange[];
+}
+
+/** Returns null for a range of all sections, because only a run with a null range is graded. */
+export function normalizeSectionRange(
+  { sections }: ParsedText,
+  sectionRange: IndexRange | null,
+): IndexRange | null {
+  return sectionRange && getRangeLength(sectionRange) < sections.length ? sectionRange : null;
 }
 
 function getLineWordRange({ lines }: ParsedText, { start, end }: IndexRange): IndexRange {

@@ -9,6 +9,7 @@ import type { IndexRange, ParsedText } from '../text/types';
 interface NextPractice {
   kind: 'weakLines' | 'notReached' | 'passage';
   weakLineRanges?: IndexRange[];
+  /** With `weakLineRanges`, the sections to recite afterwards. */
   sectionRange?: IndexRange;
 }
 
@@ -26,14 +27,15 @@ export function getNextPractice({ entry, parsedText, recitation, marks }: Scored
   const weakLineRanges = isCurrentRevision
     ? getLineRangesOfWords(parsedText, listWeakIndexes(marks))
     : getWeakLineRanges(entry.mastery, parsedText);
-  if (weakLineRanges.length > 0) return { kind: 'weakLines', weakLineRanges };
+  const sectionRange = isCurrentRevision ? (recitation.sectionRange ?? undefined) : undefined;
+  if (weakLineRanges.length > 0) return { kind: 'weakLines', weakLineRanges, sectionRange };
   if (!isCurrentRevision) return { kind: 'passage' };
 
   const { sections } = parsedText;
-  const { start, end } = recitation.sectionRange ?? { start: 0, end: sections.length };
+  const { start, end } = sectionRange ?? { start: 0, end: sections.length };
   const stopIndex = sections.findIndex(({ wordRange }) => marks.reachedRange.end < wordRange.end);
   if (marks.notReachedRange && stopIndex > start) {
     return { kind: 'notReached', sectionRange: { start: stopIndex, end } };
   }
-  return { kind: 'passage', sectionRange: recitation.sectionRange ?? undefined };
+  return { kind: 'passage', sectionRange };
 }

@@ -4,9 +4,11 @@ import {
   type IconName,
   Row,
   size,
+  Stack,
   Text,
   type TextColor,
   useAnnouncement,
+  useLayout,
 } from '@/design-system';
 import { countOutcomes, type Round } from '@/domain/practice/round';
 
@@ -32,15 +34,17 @@ function getLastAnswerFeedback({ outcomes, options }: Round): Feedback | null {
 
 /** The result of the last answer, or `prompt` before the first, beside the round's progress. */
 export function AnswerFeedback({ round, prompt }: { round: Round; prompt: string }) {
+  const { hasLargeText } = useLayout();
   const feedback = getLastAnswerFeedback(round);
   const { missed, revealed } = countOutcomes(round);
   const missCount = missed + revealed;
   const progress = `${formatNumber(round.outcomes.size)} of ${formatNumber(round.hiddenIndexes.size)}`;
   useAnnouncement(feedback && `${feedback.message}. ${progress}`);
 
+  const Container = hasLargeText ? Stack : Row;
   return (
-    <Row gap="sm">
-      <Row flex={1} gap="xs">
+    <Container gap={hasLargeText ? undefined : 'sm'}>
+      <Row flex={hasLargeText ? undefined : 1} gap="xs">
         {feedback && <Icon name={feedback.icon} size={size.iconSmall} color={feedback.color} />}
         <Text variant="label" color={feedback?.color ?? 'secondary'} numberOfLines={1}>
           {feedback?.message ?? prompt}
@@ -49,6 +53,6 @@ export function AnswerFeedback({ round, prompt }: { round: Round; prompt: string
       <Text variant="label" isTabular>
         {missCount > 0 ? `${progress} · ${formatNumber(missCount)} missed` : progress}
       </Text>
-    </Row>
+    </Container>
   );
 }

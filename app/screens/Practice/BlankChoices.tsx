@@ -6,6 +6,7 @@ import { createChoices } from '@/domain/hiding/createChoices';
 import type { MaskOptions } from '@/domain/hiding/createMask';
 
 import { useIsPanelCompact } from './useIsPanelCompact';
+import { useSingleTap } from './useSingleTap';
 
 interface BlankChoicesProps {
   options: MaskOptions;
@@ -16,6 +17,7 @@ interface BlankChoicesProps {
 export function BlankChoices({ options, wordIndex, onAnswer }: BlankChoicesProps) {
   const { background, border } = useColors().field;
   const isCompact = useIsPanelCompact();
+  const answerBlank = useSingleTap(onAnswer);
   const { parsedText, locale } = options;
   // A word that is blank in two rounds gets different choices in each.
   const seed = options.seed + options.round;
@@ -31,7 +33,7 @@ export function BlankChoices({ options, wordIndex, onAnswer }: BlankChoicesProps
           key={index}
           aria-label={text}
           accessibilityHint="Fills the next blank"
-          onPress={() => onAnswer(wordIndex, isCorrect)}
+          onPress={() => answerBlank(wordIndex, isCorrect)}
           style={[styles.choice, { backgroundColor: background, borderColor: border }]}
         >
           <Text variant="bodyStrong" align="center">

@@ -1,27 +1,25 @@
 import { StyleSheet } from 'react-native';
 
+import { DensitySlider } from '@/components/DensitySlider';
 import {
   Icon,
   IconButton,
-  LabeledSlider,
   Row,
   SegmentedBar,
   size,
+  spacing,
   Stack,
   Text,
   typography,
 } from '@/design-system';
 import {
+  getProgressiveLevel,
   getProgressivePct,
-  MAX_DENSITY_PCT,
-  MIN_DENSITY_PCT,
   PROGRESSIVE_ROUND_COUNT,
 } from '@/domain/hiding/density';
 
 import { useIsPanelCompact } from './useIsPanelCompact';
 import type { Practice } from './usePractice';
-
-const DENSITY_STEP_PCT = 10;
 
 const INSTRUCTIONS = {
   firstLetter: 'Say it from the first letters. Stuck? Tap a word to reveal it.',
@@ -38,21 +36,16 @@ export function ModeSetting({ practice }: { practice: Practice }) {
     case 'randomWords':
     case 'fillBlanks':
       return (
-        <LabeledSlider
-          label="Words hidden"
-          valueLabel={`${densityPct}%`}
-          value={densityPct}
-          minimumValue={MIN_DENSITY_PCT}
-          maximumValue={MAX_DENSITY_PCT}
-          step={DENSITY_STEP_PCT}
+        <DensitySlider
+          densityPct={densityPct}
           isInline={isCompact}
-          onValueChange={practice.setDensity}
+          onChange={practice.setDensity}
         />
       );
     case 'progressive':
       return (
         <Row gap="md" style={rowStyle}>
-          <ProgressiveLevel level={Math.min(round, PROGRESSIVE_ROUND_COUNT)} />
+          <ProgressiveLevel level={getProgressiveLevel(round)} />
           <IconButton
             icon="undo"
             label="Step back"
@@ -82,7 +75,7 @@ function ProgressiveLevel({ level }: { level: number }) {
   }));
   return (
     <Stack flex={1} gap="sm">
-      <Row justify="space-between" gap="sm">
+      <Row justify="space-between" wraps style={styles.levelLabels}>
         <Text variant="label" color="secondary">
           Level {level} of {PROGRESSIVE_ROUND_COUNT}
         </Text>
@@ -99,4 +92,5 @@ function ProgressiveLevel({ level }: { level: number }) {
 const styles = StyleSheet.create({
   row: { minHeight: size.touchTarget + typography.label.lineHeight },
   inlineRow: { minHeight: size.touchTarget },
+  levelLabels: { columnGap: spacing.sm },
 });

@@ -4,6 +4,7 @@ import { Button, IconButton, Row, size } from '@/design-system';
 
 import { useIsPanelCompact } from './useIsPanelCompact';
 import type { Practice } from './usePractice';
+import { useSingleTap } from './useSingleTap';
 
 export function PeekButton({ practice, diameter }: { practice: Practice; diameter: number }) {
   const { revealAllWords, toggleRevealAllWords } = practice;
@@ -22,6 +23,7 @@ export function PeekButton({ practice, diameter }: { practice: Practice; diamete
 
 export function PracticeActions({ practice }: { practice: Practice }) {
   const isCompact = useIsPanelCompact();
+  const startNextRound = useSingleTap(practice.startNextRound);
   const diameter = isCompact ? size.touchTarget : size.control;
   return (
     <Row gap="sm">
@@ -40,7 +42,7 @@ export function PracticeActions({ practice }: { practice: Practice }) {
       <Button
         label="Next round"
         isCompact={isCompact}
-        onPress={practice.startNextRound}
+        onPress={startNextRound}
         style={styles.nextRound}
       />
     </Row>

@@ -23,11 +23,13 @@ export function PracticePanel({ practice, isKeyboardVisible, onRecite }: Practic
   const { round, currentWordIndex, isTypedRecallOn } = practice;
   // Above a phone's keyboard, the settings and actions give their height to the passage.
   const isCollapsed = isKeyboardVisible && !isTablet && currentWordIndex !== null;
+  // With large text the picker takes two rows, which would push the input under the keyboard.
+  const showsPicker = !(isCollapsed && hasLargeText);
   const Picker = isCompact || isCollapsed || hasLargeText ? CompactModePicker : ModePicker;
 
   return (
     <>
-      <Picker selectedMode={round.options.mode} onSelect={practice.selectMode} />
+      {showsPicker && <Picker selectedMode={round.options.mode} onSelect={practice.selectMode} />}
       {!isCollapsed && <ModeSetting practice={practice} />}
       {currentWordIndex !== null && isTypedRecallOn && (
         <Stack gap="sm">

@@ -1,17 +1,14 @@
-import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { PassageOptions } from '@/components/PassageOptions';
-import { SectionList } from '@/components/SectionList';
-import { toggleSection } from '@/components/sectionSelection';
+import { SectionPicker } from '@/components/SectionPicker';
 import { CompactHeader, ConfirmDialog, ScreenScaffold, useLayout } from '@/design-system';
+import { getProgressiveLevel } from '@/domain/hiding/density';
 import type { LibraryEntry } from '@/domain/library/LibraryEntry';
-import { getRangeLength } from '@/domain/text/ranges';
 import { useKeepAwakeWhileFocused } from '@/hooks/useKeepAwakeWhileFocused';
 import { useLeaveConfirmation } from '@/hooks/useLeaveConfirmation';
-import { useLibraryEntry } from '@/hooks/useLibraryEntry';
-import { useStableCallback } from '@/hooks/useStableCallback';
+import { useRehearsalEntry } from '@/hooks/useRehearsalEntry';
 import { useStartLimitedAction } from '@/hooks/useStartLimitedAction';
 import { type RootScreenProps, useRootNavigation } from '@/routes';
 
@@ -21,63 +18,62 @@ import { useIsPanelCompact } from './useIsPanelCompact';
 import { type PracticeParams, usePractice } from './usePractice';
 
 export function PracticeScreen({ route }: RootScreenProps<'Practice'>) {
-  const entry = useLibraryEntry(route.params.textId);
-  // The body can be edited while this screen is covered, which invalidates every index.
-  const { revisionId } = entry.text;
-  const [initialRevisionId] = useState(revisionId);
-  const params = revisionId === initialRevisionId ? route.params : {};
-  return <PracticeLayout key={revisionId} entry={entry} params={params} />;
+  const { entry, params } = useRehearsalEntry(route.params);
+  return <PracticeContent key={entry.text.revisionId} entry={entry} params={params} />;
 }
 
-function PracticeLayout({ entry, params }: { entry: LibraryEntry; params: PracticeParams }) {
+function PracticeContent({ entry, params }: { entry: LibraryEntry; params: PracticeParams }) {
   const { text, mastery } = entry;
   const navigation = useRootNavigation();
   const startLimitedAction = useStartLimitedAction();
-  const { isTwoPane } = useLayout();
+  const { isTwoPane, isTablet, hasLargeText } = useLayout();
   const isCompact = useIsPanelCompact();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const practice = usePractice(text, params);
   const leaveConfirmation = useLeaveConfirmation(practice.hasFailedSave);
   useKeepAwakeWhileFocused();
 
-  const { parsedText, round: roundNumber } = practice.round.options;
+  const { parsedText, mode, densityPct, round: roundNumber } = practice.round.options;
   const { sectionRange, weakLineRanges } = practice.selection;
   const showsWeakLines = weakLineRanges.length > 0;
-  const selectedRange = showsWeakLines ? null : sectionRange;
+  const selectionProps = {
+    parsedText,
+    mastery,
+    sectionRange: showsWeakLines ? null : sectionRange,
+    onChange: practice.selectSections,
+  };
 
   const openRecite = () => {
     Keyboard.dismiss();
-    const reciteParams = { textId: text.id, sectionRange: sectionRange ?? undefined };
-    startLimitedAction({ type: 'recite', params: reciteParams });
+    const reciteParams = {
+      textId: text.id,
+      sectionRange: sectionRange ?? undefined,
+      // After weak lines, Recite returns to the mode of the run that found them.
+      hiding: showsWeakLines
+        ? undefined
+        : { mode, densityPct, round: getProgressiveLevel(roundNumber) },
+    };
+    // A scored run removes this screen. `replace` asks first when that would lose a round.
+    const method = practice.hasFailedSave ? 'replace' : 'navigate';
+    startLimitedAction({ type: 'recite', params: reciteParams }, method);
   };
 
-  const pressSection = useStableCallback((sectionIndex: number) => {
-    const range = toggleSection(selectedRange, sectionIndex);
-    const isPartial = range !== null && getRangeLength(range) < parsedText.sections.length;
-    practice.selectSections(isPartial ? range : null);
-  });
-
+  // The keyboard can leave too little height for both the header and the passage.
+  const hidesHeader = isKeyboardVisible && (isCompact || (hasLargeText && !isTablet));
   const header = (
     <CompactHeader
       title="Practice"
       subtitle={isTwoPane ? `Round ${roundNumber} · ${text.title}` : `Round ${roundNumber}`}
       onBack={() => navigation.goBack()}
     >
-      <PassageOptions
-        parsedText={parsedText}
-        mastery={mastery}
-        sectionRange={selectedRange}
-        label={showsWeakLines ? 'Weak lines' : undefined}
-        onChange={practice.selectSections}
-      />
+      <PassageOptions {...selectionProps} label={showsWeakLines ? 'Weak lines' : undefined} />
     </CompactHeader>
   );
 
   return (
     <ScreenScaffold
       isScrollable={false}
-      // In a short window, the keyboard leaves no height for both the header and the passage.
-      header={isCompact && isKeyboardVisible ? undefined : header}
+      header={hidesHeader ? undefined : header}
       panel={
         <PracticePanel
           practice={practice}
@@ -85,16 +81,7 @@ function PracticeLayout({ entry, params }: { entry: LibraryEntry; params: Practi
           onRecite={openRecite}
         />
       }
-      panelAccessory={
-        parsedText.sections.length > 1 && (
-          <SectionList
-            parsedText={parsedText}
-            mastery={mastery}
-            selectedRange={selectedRange}
-            onPressSection={pressSection}
-          />
-        )
-      }
+      panelAccessory={<SectionPicker {...selectionProps} />}
     >
       <PracticePassage practice={practice} onRecite={openRecite} />
       <ConfirmDialog

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { MaskOptions } from '@/domain/hiding/createMask';
-import { PROGRESSIVE_ROUND_COUNT } from '@/domain/hiding/density';
+import { getProgressiveLevel } from '@/domain/hiding/density';
 import type { RecallEvidence } from '@/domain/mastery/applyRecallEvidence';
 import { getRoundEvidence } from '@/domain/practice/getRoundEvidence';
 import { getSelectedWordRanges, type PassageSelection } from '@/domain/practice/passageSelection';
@@ -114,7 +114,7 @@ export function createPracticeStore({
         if (!isComplete) set({ previousRound: round });
       },
       lowerProgressiveLevel: () => {
-        const level = Math.min(get().round.options.round, PROGRESSIVE_ROUND_COUNT);
+        const level = getProgressiveLevel(get().round.options.round);
         if (level > 1) startRound({ round: level - 1 });
       },
       toggleTypedRecall: () =>

@@ -1,12 +1,15 @@
 import { useRef, useState } from 'react';
 
-import { runWithSaveErrorToast } from '@/hooks/runWithSaveErrorToast';
+import { showErrorToast } from '@/design-system';
+import { SAVE_ERROR_MESSAGE } from '@/hooks/runWithSaveErrorToast';
 import { useStableCallback } from '@/hooks/useStableCallback';
+import { useRootNavigation } from '@/routes';
 import { useLibraryStore } from '@/stores/StoresContext';
 import type { PracticeRoundInput } from '@/stores/library/rehearsalActions';
 
 /** Saves rounds in order. A round whose write fails is kept, and retried by the next call. */
 export function useRoundSaving() {
+  const navigation = useRootNavigation();
   const savePracticeRound = useLibraryStore((state) => state.savePracticeRound);
   const failedInputsRef = useRef<PracticeRoundInput[]>([]);
   const [hasFailedSave, setHasFailedSave] = useState(false);
@@ -14,9 +17,10 @@ export function useRoundSaving() {
   const saveRound = async (input: PracticeRoundInput) => {
     try {
       await savePracticeRound(input);
-    } catch (error) {
+    } catch {
       failedInputsRef.current.push(input);
-      throw error;
+      // While Practice has focus, it shows the failure itself.
+      if (!navigation.isFocused()) showErrorToast(SAVE_ERROR_MESSAGE);
     } finally {
       setHasFailedSave(failedInputsRef.current.length > 0);
     }
@@ -25,7 +29,7 @@ export function useRoundSaving() {
   const saveRounds = useStableCallback((newInputs: PracticeRoundInput[]) => {
     const inputs = [...failedInputsRef.current, ...newInputs];
     failedInputsRef.current = [];
-    runWithSaveErrorToast(() => Promise.all(inputs.map(saveRound)));
+    for (const input of inputs) void saveRound(input);
   });
 
   return { hasFailedSave, saveRounds, retrySave: () => saveRounds([]) };

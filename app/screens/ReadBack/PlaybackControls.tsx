@@ -26,6 +26,7 @@ export function PlaybackControls({
         minimumValue={MIN_RATE * 100}
         maximumValue={MAX_RATE * 100}
         step={RATE_STEP_PCT}
+        isInline={isShort}
         onValueChange={(ratePct) => updateOptions({ rate: ratePct / 100 })}
       />
       <Row gap="sm" wraps>

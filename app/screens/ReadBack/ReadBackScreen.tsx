@@ -1,12 +1,11 @@
 import { PassageOptions } from '@/components/PassageOptions';
-import { SectionList } from '@/components/SectionList';
-import { toggleSection } from '@/components/sectionSelection';
+import { SectionPicker } from '@/components/SectionPicker';
 import { CompactHeader, ScreenScaffold, useLayout } from '@/design-system';
-import type { ParsedText } from '@/domain/text/types';
+import type { LibraryEntry } from '@/domain/library/LibraryEntry';
+import type { IndexRange, ParsedText } from '@/domain/text/types';
 import { useKeepAwakeWhileFocused } from '@/hooks/useKeepAwakeWhileFocused';
-import { useLibraryEntry } from '@/hooks/useLibraryEntry';
-import { useStableCallback } from '@/hooks/useStableCallback';
-import type { RootScreenProps } from '@/routes';
+import { useRehearsalEntry } from '@/hooks/useRehearsalEntry';
+import { type RootScreenProps, useRootNavigation } from '@/routes';
 
 import { PlaybackControls } from './PlaybackControls';
 import { ReadBackNotice } from './ReadBackNotice';
@@ -14,13 +13,27 @@ import { ReadBackPassage } from './ReadBackPassage';
 import { RepeatPrompt } from './RepeatPrompt';
 import { useReadBack } from './useReadBack';
 
-export function ReadBackScreen({ route, navigation }: RootScreenProps<'ReadBack'>) {
-  const { text, mastery } = useLibraryEntry(route.params.textId);
-  const { parsedText, sectionRange, sentenceCount, voiceStatus, playback, selectSections, retry } =
-    useReadBack(text, route.params.sectionRange ?? null);
-  const pressSection = useStableCallback((sectionIndex: number) =>
-    selectSections(toggleSection(sectionRange, sectionIndex)),
+export function ReadBackScreen({ route }: RootScreenProps<'ReadBack'>) {
+  const { entry, params } = useRehearsalEntry(route.params);
+  return (
+    <ReadBackContent
+      key={entry.text.revisionId}
+      entry={entry}
+      initialSectionRange={params.sectionRange ?? null}
+    />
   );
+}
+
+interface ReadBackContentProps {
+  entry: LibraryEntry;
+  initialSectionRange: IndexRange | null;
+}
+
+function ReadBackContent({ entry: { text, mastery }, initialSectionRange }: ReadBackContentProps) {
+  const navigation = useRootNavigation();
+  const { parsedText, sectionRange, sentenceCount, voiceStatus, playback, selectSections, retry } =
+    useReadBack(text, initialSectionRange);
+  const selectionProps = { parsedText, mastery, sectionRange, onChange: selectSections };
   const { isNarrow, hasLargeText } = useLayout();
   useKeepAwakeWhileFocused();
 
@@ -40,12 +53,7 @@ export function ReadBackScreen({ route, navigation }: RootScreenProps<'ReadBack'
           subtitle={isCheckingVoice ? 'Loading…' : positionLabel}
           onBack={() => navigation.goBack()}
         >
-          <PassageOptions
-            parsedText={parsedText}
-            mastery={mastery}
-            sectionRange={sectionRange}
-            onChange={selectSections}
-          />
+          <PassageOptions {...selectionProps} />
         </CompactHeader>
       }
       panel={
@@ -59,16 +67,7 @@ export function ReadBackScreen({ route, navigation }: RootScreenProps<'ReadBack'
           <PlaybackControls playback={playback} hasVoice={hasVoice} />
         )
       }
-      panelAccessory={
-        parsedText.sections.length > 1 && (
-          <SectionList
-            parsedText={parsedText}
-            mastery={mastery}
-            selectedRange={sectionRange}
-            onPressSection={pressSection}
-          />
-        )
-      }
+      panelAccessory={<SectionPicker {...selectionProps} />}
     >
       <ReadBackPassage
         parsedText={parsedText}

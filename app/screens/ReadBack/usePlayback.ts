@@ -18,10 +18,8 @@ export type Playback = ReturnType<typeof usePlayback>;
 export function usePlayback(sentences: readonly string[], voice: Voice | null) {
   const { reader } = useServices();
   const [state, setState] = useState<PlaybackState>({ status: 'stopped' });
-  const [position, setPosition] = useState(START_POSITION);
+  const [{ sentenceIndex, spokenShare }, setPosition] = useState(START_POSITION);
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
-  // The text can be edited while this screen is covered.
-  const sentenceIndex = Math.min(position.sentenceIndex, sentences.length - 1);
   const isPlaying = state.status === 'speaking' || state.status === 'gap';
 
   const stop = useCallback(() => {
@@ -99,7 +97,7 @@ export function usePlayback(sentences: readonly string[], voice: Voice | null) {
     state,
     isPlaying,
     sentenceIndex,
-    spokenShare: position.spokenShare,
+    spokenShare,
     hasPrevious: options.isLooping || sentenceIndex > 0,
     hasNext: options.isLooping || sentenceIndex < sentences.length - 1,
     options,

@@ -12,9 +12,7 @@ import { useVoiceCheck } from './useVoiceCheck';
 /** Holds the selected sections, the voice and the playback of one text. */
 export function useReadBack(text: TextRecord, initialSectionRange: IndexRange | null) {
   const parsedText = getParsedText(text);
-  const [selection, setSelection] = useState({ parsedText, sectionRange: initialSectionRange });
-  // Section indexes are invalid once the body has been edited.
-  const sectionRange = selection.parsedText === parsedText ? selection.sectionRange : null;
+  const [sectionRange, setSectionRange] = useState(initialSectionRange);
 
   const sentences = useMemo(() => {
     const { start, end } = getSectionLineRange(parsedText, sectionRange);
@@ -35,7 +33,7 @@ export function useReadBack(text: TextRecord, initialSectionRange: IndexRange | 
     playback,
     selectSections: (nextRange: IndexRange | null) => {
       playback.reset();
-      setSelection({ parsedText, sectionRange: nextRange });
+      setSectionRange(nextRange);
     },
     retry: () => {
       playback.stop();

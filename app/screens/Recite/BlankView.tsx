@@ -11,7 +11,7 @@ import { getRangeLength } from '@/domain/text/ranges';
 import { usePosition, useRunState } from './RunContext';
 
 const RING_DIAMETERS = { short: 170, phone: 240, tablet: 340 };
-const LEAD_IN_WORD_COUNT = 12;
+const CONTEXT_WORD_COUNT = 12;
 
 /** Shows the speaker's progress and hints, and no other word of the passage. */
 export function BlankView({ setup }: { setup: RunSetup }) {
@@ -45,7 +45,7 @@ export function BlankView({ setup }: { setup: RunSetup }) {
   );
 }
 
-/** The hint for the next word, or else the lead-in of a section run that has not begun. */
+/** The hint for the next word, or else the words before a section run that has not begun. */
 function Cue({ setup, nextWordIndex }: { setup: RunSetup; nextWordIndex: number }) {
   const { parsedText, wordRange } = setup;
   const hint = useRunState((state) => findHint(state.hints, nextWordIndex));
@@ -57,15 +57,15 @@ function Cue({ setup, nextWordIndex }: { setup: RunSetup; nextWordIndex: number 
     );
   }
 
-  const hasLeadIn = wordRange.start > 0 && nextWordIndex === wordRange.start;
-  const leadInRange = {
-    start: Math.max(0, wordRange.start - LEAD_IN_WORD_COUNT),
+  const showsContext = wordRange.start > 0 && nextWordIndex === wordRange.start;
+  const contextRange = {
+    start: Math.max(0, wordRange.start - CONTEXT_WORD_COUNT),
     end: wordRange.start,
   };
   return (
     <Text color="secondary" align="center">
-      {hasLeadIn
-        ? `Pick up after “…${getWordRangeText(parsedText, leadInRange)}”`
+      {showsContext
+        ? `Pick up after “…${getWordRangeText(parsedText, contextRange)}”`
         : 'All from memory. Hint is there if you need it.'}
     </Text>
   );

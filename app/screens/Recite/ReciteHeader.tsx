@@ -8,11 +8,12 @@ import { useRunState } from './RunContext';
 import { isIdle, type RunState } from './runState';
 
 /** Returns null when no run is under way. */
-function formatRunStatus({ phase, accumulatedMs }: RunState): string | null {
+function formatRunStatus({ phase, stopwatch }: RunState): string | null {
   if (isIdle(phase)) return null;
   if (phase === 'starting') return 'Turning on the microphone';
   if (phase === 'listening') return 'Listening on this device';
-  return `${phase === 'interrupted' ? 'Paused' : 'Stopped'} at ${formatDuration(accumulatedMs / 1000)}`;
+  const elapsedTime = formatDuration(stopwatch.accumulatedMs / 1000);
+  return `${phase === 'interrupted' ? 'Paused' : 'Stopped'} at ${elapsedTime}`;
 }
 
 interface ReciteHeaderProps {

@@ -1,15 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 
 import { PassageOptions } from '@/components/PassageOptions';
-import { SectionList } from '@/components/SectionList';
-import { toggleSection } from '@/components/sectionSelection';
+import { SectionPicker } from '@/components/SectionPicker';
 import { ScreenScaffold, useLayout } from '@/design-system';
 import type { LibraryEntry } from '@/domain/library/LibraryEntry';
 import type { ReciteHiding } from '@/domain/recite/reciteHiding';
 import { useKeepAwakeWhileFocused } from '@/hooks/useKeepAwakeWhileFocused';
-import { useLibraryEntry } from '@/hooks/useLibraryEntry';
-import { type RootScreenProps, type RootStackParamList, useRootNavigation } from '@/routes';
+import { useRehearsalEntry } from '@/hooks/useRehearsalEntry';
+import type { RootScreenProps } from '@/routes';
 
 import { BlankView } from './BlankView';
 import { LeaveDialog } from './LeaveDialog';
@@ -22,26 +21,24 @@ import { RunProvider } from './RunProvider';
 import { IdleControls } from './controls/IdleControls';
 import { RunControls } from './controls/RunControls';
 import { isIdle } from './runState';
-import { useRunSetup } from './useRunSetup';
+import { useReplaceRehearsal } from './useReplaceRehearsal';
+import { type ReciteParams, useRunSetup } from './useRunSetup';
 import { useStartGate } from './useStartGate';
 
-export function ReciteScreen({ route: { params } }: RootScreenProps<'Recite'>) {
-  const entry = useLibraryEntry(params.textId);
-  const { id: textId, revisionId } = entry.text;
-  const [openedRevisionId] = useState(revisionId);
+export function ReciteScreen({ route }: RootScreenProps<'Recite'>) {
+  const { entry, params } = useRehearsalEntry(route.params);
   useKeepAwakeWhileFocused();
 
-  // The body can be edited while this screen is covered, which invalidates its run and sections.
   return (
-    <RunProvider key={revisionId}>
-      <ReciteContent entry={entry} params={revisionId === openedRevisionId ? params : { textId }} />
+    <RunProvider key={entry.text.revisionId}>
+      <ReciteContent entry={entry} params={params} />
     </RunProvider>
   );
 }
 
 interface ReciteContentProps {
   entry: LibraryEntry;
-  params: RootStackParamList['Recite'];
+  params: ReciteParams;
 }
 
 function ReciteContent({ entry, params }: ReciteContentProps) {
@@ -50,7 +47,13 @@ function ReciteContent({ entry, params }: ReciteContentProps) {
   const { parsedText, sectionRange } = setup;
   const gate = useStartGate(setup);
   const isRunning = useRunState((state) => !isIdle(state.phase));
-  useOpenResultWhenSaved(params.textId, hiding);
+  useOpenResultWhenSaved(setup.textId, hiding);
+  const selectionProps = {
+    parsedText,
+    mastery: entry.mastery,
+    sectionRange,
+    onChange: setSectionRange,
+  };
 
   const idleControls = (
     <>
@@ -61,14 +64,7 @@ function ReciteContent({ entry, params }: ReciteContentProps) {
         hiding={hiding}
         onChangeHiding={setHiding}
       />
-      {isTwoPane && parsedText.sections.length > 1 && (
-        <SectionList
-          parsedText={parsedText}
-          mastery={entry.mastery}
-          selectedRange={sectionRange}
-          onPressSection={(index) => setSectionRange(toggleSection(sectionRange, index))}
-        />
-      )}
+      {isTwoPane && <SectionPicker {...selectionProps} />}
     </>
   );
   const runControls = (
@@ -83,12 +79,7 @@ function ReciteContent({ entry, params }: ReciteContentProps) {
       isScrollable={false}
       header={
         <ReciteHeader textTitle={entry.text.title}>
-          <PassageOptions
-            parsedText={parsedText}
-            mastery={entry.mastery}
-            sectionRange={sectionRange}
-            onChange={setSectionRange}
-          />
+          <PassageOptions {...selectionProps} />
         </ReciteHeader>
       }
     >
@@ -101,14 +92,14 @@ function ReciteContent({ entry, params }: ReciteContentProps) {
   );
 }
 
-/** Waits for focus, because `replace` acts on the top screen of the stack. */
+/** Waits for focus, because `replaceRehearsal` acts on the top screen of the stack. */
 function useOpenResultWhenSaved(textId: string, hiding: ReciteHiding): void {
-  const navigation = useRootNavigation();
+  const replaceRehearsal = useReplaceRehearsal();
   const recitationId = useRunState((state) => state.savedRecitationId);
   useFocusEffect(
     useCallback(() => {
       if (recitationId === null) return;
-      navigation.replace('Result', { textId, recitationId, isNewRun: true, hiding });
-    }, [navigation, textId, recitationId, hiding]),
+      replaceRehearsal('Result', { textId, recitationId, isNewRun: true, hiding });
+    }, [replaceRehearsal, textId, recitationId, hiding]),
   );
 }

@@ -5,11 +5,12 @@ import type { RunSetup } from '@/domain/recite/RunSetup';
 import { type Hint, listHintedIndexes } from '@/domain/recite/hints';
 import { isSilentRun } from '@/domain/scoring/isSilentRun';
 import { scoreRecitation } from '@/domain/scoring/scoreRecitation';
+import { getElapsedMs } from '@/domain/stopwatch';
 import type { RecognizerEvent } from '@/services/Recognizer';
 import type { Services } from '@/services/Services';
 import type { Stores } from '@/stores/createStores';
 
-import { getElapsedMs, INITIAL_RUN_STATE, isIdle, isMicrophoneOn } from './runState';
+import { INITIAL_RUN_STATE, isIdle, isMicrophoneOn } from './runState';
 
 interface Run {
   id: string;
@@ -64,8 +65,8 @@ export class RunController {
   /** Scores an interrupted run, or repeats a failed save. */
   score = (): void => {
     const { phase } = this.state;
-    if (this.run && (phase === 'interrupted' || phase === 'saveFailed'))
-      void this.saveRun(this.run);
+    const canScore = phase === 'interrupted' || phase === 'saveFailed';
+    if (this.run && canScore) void this.saveRun(this.run);
   };
 
   discard = (): void => {
@@ -100,7 +101,11 @@ export class RunController {
     switch (event.type) {
       case 'start':
         if (this.state.phase !== 'starting') break;
-        setState({ phase: 'listening', listeningSinceMs: Date.now(), silentSinceMs: Date.now() });
+        setState({
+          phase: 'listening',
+          stopwatch: { ...this.state.stopwatch, runningSinceMs: Date.now() },
+          silentSinceMs: Date.now(),
+        });
         break;
       case 'result': {
         const hasNewWords = run.transcript.hasNewWords(event);
@@ -137,12 +142,13 @@ export class RunController {
   }
 
   private pauseClock(): void {
-    this.store.setState({ accumulatedMs: getElapsedMs(this.state), listeningSinceMs: null });
+    const accumulatedMs = getElapsedMs(this.state.stopwatch, Date.now());
+    this.store.setState({ stopwatch: { accumulatedMs, runningSinceMs: null } });
   }
 
   private async saveRun({ id, startedAt, setup, transcript }: Run): Promise<void> {
-    const { heardWordCount, accumulatedMs, hints } = this.state;
-    const durationSec = accumulatedMs / 1000;
+    const { heardWordCount, stopwatch, hints } = this.state;
+    const durationSec = stopwatch.accumulatedMs / 1000;
     if (isSilentRun({ heardWordCount, durationSec })) {
       this.services.haptics.play('warning');
       this.store.setState({ ...INITIAL_RUN_STATE, phase: 'silent' });
@@ -152,6 +158,10 @@ export class RunController {
     // The stop haptic plays here because iOS mutes it until the microphone is off.
     this.services.haptics.play('impact');
     this.store.setState({ phase: 'scoring' });
+    // Scoring blocks the JavaScript thread, so it starts after that phase has rendered.
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    if (this.run?.id !== id) return;
+
     try {
       await this.library.getState().saveRecitation({
         ...setup,

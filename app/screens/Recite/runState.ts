@@ -1,4 +1,5 @@
 import type { Hint } from '@/domain/recite/hints';
+import type { Stopwatch } from '@/domain/stopwatch';
 import type { TrackedPosition } from '@/domain/tracking/createPositionTracker';
 import type { RecognizerErrorCause } from '@/services/Recognizer';
 
@@ -28,10 +29,8 @@ export interface RunState {
   hints: readonly Hint[];
   /** The latest volume levels, oldest first. */
   volumeLevels: readonly number[];
-  /** The listening time before `listeningSinceMs`. */
-  accumulatedMs: number;
-  /** Null while the microphone is off. */
-  listeningSinceMs: number | null;
+  /** Runs while the microphone is on. */
+  stopwatch: Stopwatch;
   /** When the latest word was heard, or listening began. */
   silentSinceMs: number;
   /** Counted each time the microphone turns off. */
@@ -45,8 +44,7 @@ export const INITIAL_RUN_STATE: RunState = {
   position: null,
   hints: [],
   volumeLevels: Array.from({ length: VOLUME_LEVEL_COUNT }, () => 0),
-  accumulatedMs: 0,
-  listeningSinceMs: null,
+  stopwatch: { accumulatedMs: 0, runningSinceMs: null },
   silentSinceMs: 0,
   heardWordCount: 0,
   savedRecitationId: null,
@@ -63,8 +61,4 @@ export function isMicrophoneOn(phase: RunPhase): boolean {
 
 export function hasUnsavedWords({ phase, position }: RunState): boolean {
   return position !== null && phase !== 'saved';
-}
-
-export function getElapsedMs({ accumulatedMs, listeningSinceMs }: RunState): number {
-  return accumulatedMs + (listeningSinceMs === null ? 0 : Date.now() - listeningSinceMs);
 }

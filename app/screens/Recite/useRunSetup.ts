@@ -7,8 +7,10 @@ import { getSectionWordRange } from '@/domain/text/ranges';
 import type { RootStackParamList } from '@/routes';
 import { getParsedText } from '@/stores/getParsedText';
 
+export type ReciteParams = Omit<RootStackParamList['Recite'], 'textId'>;
+
 /** Holds the chosen sections and hiding, and derives the run's passage and mask from them. */
-export function useRunSetup(entry: LibraryEntry, params: RootStackParamList['Recite']) {
+export function useRunSetup(entry: LibraryEntry, params: ReciteParams) {
   const { id: textId, locale, acceptedSpellings, isSample } = entry.text;
   const parsedText = getParsedText(entry.text);
   const [sectionRange, setSectionRange] = useState(params.sectionRange ?? null);

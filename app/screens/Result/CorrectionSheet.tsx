@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { BottomSheet, Button, Row, Stack, Text, type TextColor } from '@/design-system';
 
 export interface Substitution {
@@ -29,7 +31,7 @@ export function CorrectionSheet({ isOpen, substitution, onToggle, onClose }: Cor
         )
       }
     >
-      <Row gap="lg" align="flex-start">
+      <Row gap="lg" align="flex-start" wraps>
         <LabeledWord label="Your text" word={word} color="primary" />
         <LabeledWord label="We heard" word={heard} color="accent" />
       </Row>
@@ -44,7 +46,7 @@ export function CorrectionSheet({ isOpen, substitution, onToggle, onClose }: Cor
 
 function LabeledWord({ label, word, color }: { label: string; word: string; color: TextColor }) {
   return (
-    <Stack accessible flex={1} gap="xs">
+    <Stack accessible gap="xs" style={styles.word}>
       <Text variant="overline" color="secondary">
         {label}
       </Text>
@@ -54,3 +56,6 @@ function LabeledWord({ label, word, color }: { label: string; word: string; colo
     </Stack>
   );
 }
+
+// A word that is wider than its column takes a row of its own instead of breaking.
+const styles = StyleSheet.create({ word: { minWidth: '45%', maxWidth: '100%' } });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Chip, Icon, Row, size, spacing, Stack, Text, useLayout } from '@/design-system';
+import { Chip, InlineNote, Row, spacing, Stack, useLayout } from '@/design-system';
 
 export interface PassageFilter {
   showsOnlyMisses: boolean;
@@ -55,12 +55,7 @@ export function PassageFilters({
         )}
       </Row>
       {hasCorrectableWords && (
-        <Row gap="sm">
-          <Icon name="info" size={size.iconSmall} color="secondary" />
-          <Text variant="small" color="secondary">
-            Did we mishear? Tap a swapped word.
-          </Text>
-        </Row>
+        <InlineNote tone="info" message="Did we mishear? Tap a swapped word." />
       )}
     </Stack>
   );

@@ -1,8 +1,16 @@
-import { useEffect, useMemo } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { durationMs, radius, spacing, Stack, useLayout } from '@/design-system';
+import {
+  durationMs,
+  FadingScrollView,
+  spacing,
+  Stack,
+  useAnnouncement,
+  useLayout,
+} from '@/design-system';
 import type { LibraryEntry, RecitationResult } from '@/domain/library/LibraryEntry';
+import { getHeadline } from '@/domain/result/getHeadline';
 import { isWordPerfect, markWords } from '@/domain/result/markWords';
 import type { RootStackParamList } from '@/routes';
 import { useServices } from '@/services/ServicesContext';
@@ -31,10 +39,20 @@ export function ResultContent({
   const { recitation } = result;
   const parsedText = getParsedText(result);
   const marks = useMemo(() => markWords(result), [result]);
-  useOutcomeHaptic(isNewRun);
+  const headline = getHeadline(recitation, marks, entry.recitations);
+  // A rotation remounts the summary, which must not repeat the announcement or the count-up.
+  useAnnouncement(`${recitation.scorePct}%. ${headline}`);
+  const isCountingUp = useIsCountingUp(isNewRun);
 
   const summary = (
-    <SummaryCard entry={entry} recitation={recitation} marks={marks} isNewRun={isNewRun} />
+    <SummaryCard
+      entry={entry}
+      recitation={recitation}
+      marks={marks}
+      isNewRun={isNewRun}
+      headline={headline}
+      isCountingUp={isCountingUp}
+    />
   );
   const actions = (
     <ResultActions entry={entry} recitation={recitation} marks={marks} hiding={hiding} />
@@ -43,19 +61,15 @@ export function ResultContent({
   return (
     <Stack flex={1} gap={isTwoPane ? 'xl' : 'sm'} style={isTwoPane && styles.row}>
       {isTwoPane && (
-        <Stack gap="md" style={{ width: sidePaneWidth }}>
-          <ScrollView
-            alwaysBounceVertical={false}
-            style={styles.sideScroll}
-            contentContainerStyle={styles.sideContent}
-          >
+        <Stack style={{ width: sidePaneWidth }}>
+          <FadingScrollView contentContainerStyle={styles.sideContent}>
             {summary}
             <SectionScores
               parsedText={parsedText}
               sectionRange={recitation.sectionRange}
               marks={marks}
             />
-          </ScrollView>
+          </FadingScrollView>
           {actions}
         </Stack>
       )}
@@ -75,18 +89,22 @@ export function ResultContent({
   );
 }
 
-/** Plays as the count-up ends, well after the stop haptic. */
-function useOutcomeHaptic(isNewRun: boolean): void {
+/** A new run's score counts up once, and the outcome haptic plays as it ends. */
+function useIsCountingUp(isNewRun: boolean): boolean {
   const { haptics } = useServices();
+  const [isCountingUp, setIsCountingUp] = useState(isNewRun);
   useEffect(() => {
-    if (!isNewRun) return;
-    const timeoutId = setTimeout(() => haptics.play('success'), durationMs.countUp);
+    if (!isCountingUp) return;
+    const timeoutId = setTimeout(() => {
+      haptics.play('success');
+      setIsCountingUp(false);
+    }, durationMs.countUp);
     return () => clearTimeout(timeoutId);
-  }, [haptics, isNewRun]);
+  }, [haptics, isCountingUp]);
+  return isCountingUp;
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  sideScroll: { flexGrow: 0, borderRadius: radius.card },
   sideContent: { gap: spacing.md },
 });

@@ -21,12 +21,6 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
   const entry = useLibraryEntry(textId);
   const { result, toggleCorrection } = useRecitationResult(textId, recitationId);
 
-  // A retry that went through Plans leaves the previous result under this one.
-  const closeResults = () => {
-    const { routes, index } = navigation.getState();
-    navigation.pop(index - routes.findLastIndex(({ name }) => name !== 'Result'));
-  };
-
   return (
     <ScreenScaffold
       isScrollable={result === 'unreadable'}
@@ -36,7 +30,7 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
           subtitle={entry.text.title}
           onBack={() => navigation.goBack()}
         >
-          <Button label="Done" variant="secondary" isCompact onPress={closeResults} />
+          <Button label="Done" variant="secondary" isCompact onPress={() => navigation.goBack()} />
         </CompactHeader>
       }
     >

@@ -11,29 +11,34 @@ import {
   spacing,
   Stack,
   Text,
-  useAnnouncement,
   useColors,
   useCountUp,
   useLayout,
 } from '@/design-system';
 import type { Recitation } from '@/domain/records/recitation';
-import { getHeadline } from '@/domain/result/getHeadline';
 import { isWordPerfect } from '@/domain/result/markWords';
 import { formatDuration } from '@/domain/text/formatDuration';
 import { useLimits } from '@/stores/StoresContext';
 
 import { RunBadges, type RunSummaryProps } from './RunBadges';
 
-export function SummaryCard(props: RunSummaryProps) {
+interface SummaryCardProps extends RunSummaryProps {
+  headline: string;
+  isCountingUp: boolean;
+}
+
+export function SummaryCard({ headline, isCountingUp, ...props }: SummaryCardProps) {
   const { entry, recitation, marks, isNewRun } = props;
   const { hasLargeText } = useLayout();
-  const headline = getHeadline(recitation, marks, entry.recitations);
-  useAnnouncement(`${recitation.scorePct}%. ${headline}`);
 
   return (
     <Card gap="md">
       <Row gap="lg" style={hasLargeText && styles.stacked}>
-        <CountingRing scorePct={recitation.scorePct} />
+        {isCountingUp ? (
+          <CountingRing scorePct={recitation.scorePct} />
+        ) : (
+          <ScoreRing label="Score" size="large" valuePct={recitation.scorePct} />
+        )}
         <Stack flex={hasLargeText ? undefined : 1} gap="xxs">
           <Row gap="sm">
             <Text role="heading" variant="cardTitle">
@@ -99,8 +104,9 @@ function UsageLine({ isCounted, isNewRun }: { isCounted: boolean; isNewRun: bool
 function CountTile({ count, label }: { count: number; label: string }) {
   const colors = useColors();
   const { hasLargeText } = useLayout();
+  const Container = hasLargeText ? Row : Stack;
   return (
-    <Stack
+    <Container
       accessible
       aria-label={`${count} ${label}`}
       flex={hasLargeText ? undefined : 1}
@@ -110,13 +116,14 @@ function CountTile({ count, label }: { count: number; label: string }) {
       <Text variant="caption" color="secondary">
         {label}
       </Text>
-    </Stack>
+    </Container>
   );
 }
 
 const styles = StyleSheet.create({
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
   tile: {
+    columnGap: spacing.md,
     paddingVertical: spacing.sm + spacing.xxs,
     paddingLeft: spacing.md,
     borderRadius: radius.field,

@@ -9,7 +9,7 @@ interface PaceCardProps {
 
 /** Shows the part of the text that the speaker should have reached. */
 export function PaceCard({ parts, elapsedSeconds }: PaceCardProps) {
-  const { isNarrow } = useLayout();
+  const { isNarrow, hasLargeText } = useLayout();
   const partIndex = findDuePartIndex(parts, elapsedSeconds);
   const part = parts[partIndex];
   if (!part) return null;
@@ -24,7 +24,11 @@ export function PaceCard({ parts, elapsedSeconds }: PaceCardProps) {
       <Text variant="overline" color="secondary">
         {elapsedSeconds < part.endSeconds ? 'To finish on time, be at' : 'Time to wrap up'}
       </Text>
-      <Text variant={isNarrow ? 'section' : 'cardTitle'} align="left" numberOfLines={1}>
+      <Text
+        variant={isNarrow || hasLargeText ? 'section' : 'cardTitle'}
+        align="left"
+        numberOfLines={1}
+      >
         {partIndex + 1} · {part.title}
       </Text>
       <SegmentedBar segments={segments} />

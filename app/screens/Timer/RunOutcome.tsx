@@ -5,6 +5,14 @@ import { formatDuration } from '@/domain/text/formatDuration';
 import { MIN_RUN_SECONDS } from './timerRules';
 import type { TimerRun } from './useTimerRun';
 
+const MAX_PLAUSIBLE_WORDS_PER_MINUTE = 400;
+
+function describePace(wordsPerMinute: number): string {
+  return wordsPerMinute > MAX_PLAUSIBLE_WORDS_PER_MINUTE
+    ? "That's too quick for the whole text. Time a full run to see your pace."
+    : `That's about ${formatCount(wordsPerMinute, 'word')} a minute.`;
+}
+
 /** Sums up a finished run. */
 export function RunOutcome({ run, wordCount }: { run: TimerRun; wordCount: number }) {
   const { elapsedSeconds, slotSeconds } = run;
@@ -32,7 +40,7 @@ export function RunOutcome({ run, wordCount }: { run: TimerRun; wordCount: numbe
   }
 
   const wordsPerSecond = wordCount / elapsedSeconds;
-  const paceMessage = `That's about ${formatCount(Math.round(wordsPerSecond * 60), 'word')} a minute.`;
+  const paceMessage = describePace(Math.round(wordsPerSecond * 60));
   if (slotSeconds === null) {
     const title = `You took ${formatDuration(elapsedSeconds)}`;
     return <NoticeCard icon="flag" color="green" title={title} message={paceMessage} />;

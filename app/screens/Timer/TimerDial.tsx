@@ -2,10 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { type FillColor, ProgressRing, Text } from '@/design-system';
+import { useElapsedMs } from '@/hooks/useElapsedMs';
 
 import { describeDial } from './describeDial';
 import type { Mark } from './timerRules';
-import { useElapsedMs } from './useElapsedMs';
 import type { TimerRun } from './useTimerRun';
 
 const MIN_DIAMETER = 200;

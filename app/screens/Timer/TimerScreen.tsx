@@ -18,14 +18,14 @@ import { TimerControls } from './TimerControls';
 import { TimerDial } from './TimerDial';
 import { TimerLayout } from './TimerLayout';
 import { listPacedParts } from './pacing';
-import { useTimerRun } from './useTimerRun';
+import { type TimerRun, useTimerRun } from './useTimerRun';
 import { useWarningMarks } from './useWarningMarks';
 
 export function TimerScreen({ route, navigation }: RootScreenProps<'Timer'>) {
   const { text } = useLibraryEntry(route.params.textId);
   const run = useTimerRun(text);
   const { enabledMarks, activeMark, toggleMark } = useWarningMarks(run);
-  const leaveConfirmation = useLeaveConfirmation(run.isInProgress);
+  const leaveConfirmation = useLeaveConfirmation(run.isInProgress || run.hasSaveFailed);
   const [isSlotSheetOpen, setIsSlotSheetOpen] = useState(false);
   const openSlotSheet = () => setIsSlotSheetOpen(true);
   useKeepAwakeWhileFocused();
@@ -74,14 +74,16 @@ export function TimerScreen({ route, navigation }: RootScreenProps<'Timer'>) {
       <ConfirmDialog
         {...leaveConfirmation}
         title="Leave the timer?"
-        message={
-          run.isOvertime
-            ? 'This run is past its slot, so it will be saved with its overtime.'
-            : "This run isn't finished, so it won't be saved."
-        }
+        message={getLeaveMessage(run)}
         confirmLabel="Leave"
-        cancelLabel="Keep timing"
+        cancelLabel={run.hasSaveFailed ? 'Stay' : 'Keep timing'}
       />
     </>
   );
+}
+
+function getLeaveMessage({ hasSaveFailed, isOvertime }: TimerRun): string {
+  if (hasSaveFailed) return "This run couldn't be saved. If you leave now, its time will be lost.";
+  if (isOvertime) return 'This run is past its slot, so it will be saved with its overtime.';
+  return "This run isn't finished, so it won't be saved.";
 }

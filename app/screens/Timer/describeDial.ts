@@ -9,6 +9,10 @@ import {
   type TimerStatus,
 } from './timerRules';
 
+interface DialState extends TimerReading {
+  status: TimerStatus;
+}
+
 interface DialTone {
   /** States in words what the colours show. */
   label: string;
@@ -17,25 +21,22 @@ interface DialTone {
 }
 
 export const MARK_TONES: Record<Mark, DialTone> = {
-  75: { label: '75% used', fill: 'warning', labelColor: 'warning' },
-  90: { label: '90% used', fill: 'primary', labelColor: 'accent' },
+  75: { label: 'Past 75%', fill: 'warning', labelColor: 'warning' },
+  90: { label: 'Past 90%', fill: 'primary', labelColor: 'accent' },
   100: { label: "Time's up", fill: 'danger', labelColor: 'danger' },
 };
 
-const STATUS_LABELS: Record<TimerStatus, string> = {
-  idle: 'Ready',
-  running: '',
-  paused: 'Paused',
-  finished: 'Finished',
-};
+const DEFAULT_TONE: DialTone = { label: '', fill: 'success', labelColor: 'secondary' };
+const OVERTIME_TONE: DialTone = { label: 'Overtime', fill: 'danger', labelColor: 'danger' };
 
 /** Returns the words and colours of the dial. */
 export function describeDial(
-  run: TimerReading & { status: TimerStatus },
+  run: DialState,
   activeMark: Mark | null,
 ): DialTone & { clock: string; caption: string } {
   const { status, elapsedSeconds, slotSeconds } = run;
-  const tone = selectTone(run, activeMark);
+  const runningTone = selectTone(run, activeMark);
+  const tone = { ...runningTone, label: getStatusLabel(run) ?? runningTone.label };
   if (slotSeconds === null) {
     return { ...tone, clock: formatDuration(elapsedSeconds), caption: 'elapsed' };
   }
@@ -48,16 +49,21 @@ export function describeDial(
   return { ...tone, clock: formatDuration(Math.abs(slotSeconds - elapsedSeconds)), caption };
 }
 
-function selectTone(
-  run: TimerReading & { status: TimerStatus },
-  activeMark: Mark | null,
-): DialTone {
-  const isFinished = run.status === 'finished';
-  const isTooShort = isFinished && run.elapsedSeconds < MIN_RUN_SECONDS;
-  const statusLabel = isTooShort ? 'Stopped' : STATUS_LABELS[run.status];
-  if (getOvertimeSeconds(run) > 0) {
-    return { label: isFinished ? statusLabel : 'Overtime', fill: 'danger', labelColor: 'danger' };
+function selectTone(run: DialState, activeMark: Mark | null): DialTone {
+  if (getOvertimeSeconds(run) > 0) return OVERTIME_TONE;
+  return activeMark === null || run.status === 'finished' ? DEFAULT_TONE : MARK_TONES[activeMark];
+}
+
+/** Returns null while the timer runs. */
+function getStatusLabel({ status, elapsedSeconds }: DialState): string | null {
+  switch (status) {
+    case 'idle':
+      return 'Ready';
+    case 'running':
+      return null;
+    case 'paused':
+      return 'Paused';
+    case 'finished':
+      return elapsedSeconds < MIN_RUN_SECONDS ? 'Stopped' : 'Finished';
   }
-  if (activeMark !== null && !isFinished) return MARK_TONES[activeMark];
-  return { label: statusLabel, fill: 'success', labelColor: 'secondary' };
 }

@@ -2,15 +2,16 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 
 import type { TextRecord } from '@/domain/records/text';
+import { getElapsedMs, type Stopwatch, toWholeSeconds } from '@/domain/stopwatch';
 import { runWithSaveErrorToast } from '@/hooks/runWithSaveErrorToast';
+import { useElapsedMs } from '@/hooks/useElapsedMs';
 import { useLifecycleEvent } from '@/hooks/useLifecycleEvent';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useServices } from '@/services/ServicesContext';
 import { useLibraryStore } from '@/stores/StoresContext';
 
-import { getElapsedMs, type Stopwatch, toWholeSeconds } from './stopwatch';
 import { getOvertimeSeconds, MIN_RUN_SECONDS, type TimerStatus } from './timerRules';
-import { useElapsedMs } from './useElapsedMs';
+
 
 interface Run extends Stopwatch {
   /** Every save of a run uses this id, so a later save replaces an earlier one. */

@@ -18,6 +18,15 @@ it.each([
   });
 });
 
+it('keeps the sectionRange of a run beside its weak lines', () => {
+  const run = buildRun([5], {
+    sectionRange: { start: 1, end: 2 },
+    wordRange: { start: 4, end: 8 },
+  });
+
+  expect(getNextPractice({ ...currentText, ...run }).sectionRange).toEqual({ start: 1, end: 2 });
+});
+
 it('selects the sections that were not reached when no reached line is weak', () => {
   const run = buildRun([4, 5, 6, 7], {}, { notReachedIndex: 4 });
 

@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import {
+  advanceTime,
   openScreen,
   pressButton,
   pressControl,
@@ -16,6 +17,12 @@ import {
   TEN_WORDS,
 } from './openPractice';
 
+/** Waits after the press, so that the next one is not the second half of a double tap. */
+async function pressAndWait(name: string): Promise<void> {
+  await pressButton(name);
+  await advanceTime(300);
+}
+
 describe('mode picker', () => {
   it.each([
     { width: 320, height: 568 },
@@ -28,6 +35,12 @@ describe('mode picker', () => {
     expect(screen.getByLabelText('Hiding mode')).toHaveTextContent(
       ['First letter', 'Random words', 'Whole lines', 'Fill in the blanks', 'Progressive'].join(''),
     );
+  });
+
+  it('prefers initialMode to the last mode', async () => {
+    await openPractice({ mode: 'wholeLines', initialMode: 'progressive' });
+
+    expect(screen.getByRole('radio', { name: 'Progressive' })).toBeChecked();
   });
 
   it('remembers the last mode after a restart', async () => {
@@ -89,11 +102,20 @@ describe('progressive', () => {
     const hiddenCounts = [countHiddenWords()];
 
     for (let pressCount = 0; pressCount < 5; pressCount += 1) {
-      await pressButton('Next round');
+      await pressAndWait('Next round');
       hiddenCounts.push(countHiddenWords());
     }
 
     expect(hiddenCounts).toEqual([2, 4, 6, 8, 10, 10]);
+  });
+
+  it('raises the level once on a double tap', async () => {
+    await openPractice({ mode: 'progressive' });
+
+    await pressButton('Next round');
+    await pressButton('Next round');
+
+    expect(screen.getByText('Level 2 of 5')).toBeOnTheScreen();
   });
 
   it('returns to the previous mask on "Step back"', async () => {
@@ -108,7 +130,7 @@ describe('progressive', () => {
 
   it('steps back to level 4 after several rounds at level 5', async () => {
     await openPractice({ mode: 'progressive' });
-    for (let pressCount = 0; pressCount < 6; pressCount += 1) await pressButton('Next round');
+    for (let pressCount = 0; pressCount < 6; pressCount += 1) await pressAndWait('Next round');
 
     await pressButton('Step back');
 
@@ -172,6 +194,15 @@ describe('fill in the blanks', () => {
     });
   });
 
+  it('answers one blank on a double tap', async () => {
+    await openBlanks();
+
+    await pressButton('raven');
+    await pressButton('raven');
+
+    expect(getMaskedText()).toBe('the raven is on the blank of');
+  });
+
   it('reveals a pressed blank as a miss', async () => {
     await openBlanks();
 
@@ -183,7 +214,7 @@ describe('fill in the blanks', () => {
   it('stores evidence for the blanks alone after the last answer', async () => {
     const { readAttempts } = await openBlanks();
 
-    await pressButton('raven');
+    await pressAndWait('raven');
     await pressButton('raven');
 
     expect(await readAttempts()).toEqual(['-r---m-']);

@@ -149,6 +149,15 @@ describe('keyboard', () => {
     expect(focusInput).toHaveBeenCalledTimes(1);
   });
 
+  it('hides the mode picker while it is visible with large text', async () => {
+    jest.mocked(useKeyboardState).mockReturnValue(true);
+    await openTypedRecall();
+
+    await setWindowSize({ width: 390, height: 844, fontScale: 2 });
+
+    expect(screen.queryByLabelText('Hiding mode')).not.toBeOnTheScreen();
+  });
+
   it('hides the header and the actions while it is visible on a small phone', async () => {
     jest.mocked(useKeyboardState).mockReturnValue(true);
     await openTypedRecall();

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import * as accessibleLinesModule from '@/components/PassageView/AccessibleLines';
 import * as passageViewModule from '@/components/PassageView/PassageView';
@@ -187,6 +188,18 @@ describe('hints', () => {
     await pressButton('Hint');
 
     expect(screen.getByText('t…')).toBeOnTheScreen();
+  });
+
+  it('announces a hint once, although the run is interrupted and resumed', async () => {
+    const { startReciting, recognizer } = await openRecite({ params: ALL_HIDDEN });
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+    await startReciting('one');
+
+    await pressButton('Hint');
+    await runAction(() => recognizer.emitError('interrupted'));
+    await pressButton('Keep going');
+
+    expect(announce.mock.calls.filter(([message]) => message === 't…')).toHaveLength(1);
   });
 
   it('marks a hinted word in the Result', async () => {

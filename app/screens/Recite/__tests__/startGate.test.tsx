@@ -85,10 +85,10 @@ describe('language sheet', () => {
     return app;
   }
 
-  it('lists the ready languages first', async () => {
+  it('lists the ready languages right after the selected one', async () => {
     await openLanguageSheet();
 
-    expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName(/^Italian/);
+    expect(screen.getAllByRole('radio')[1]).toHaveAccessibleName(/^Italian/);
   });
 
   it('filters the languages by name', async () => {
@@ -137,6 +137,22 @@ describe('permission', () => {
       expect(screen.getByRole('heading', { name: "Heartsay can't hear you" })).toBeOnTheScreen();
     },
   );
+
+  it("listens after a grant in Android's dialog, which reports the background state", async () => {
+    const { recognizer, appLifecycle } = await openRecite({
+      recognizer: { permission: 'askable' },
+    });
+    const { requestPermission } = recognizer;
+    recognizer.requestPermission = () => {
+      appLifecycle.setState('background');
+      return requestPermission();
+    };
+
+    await pressButton('Start');
+    await runAction(() => appLifecycle.setState('active'));
+
+    expect(recognizer.isListening).toBe(true);
+  });
 
   it('opens the system settings', async () => {
     const openSystemSettings = jest.fn(() => Promise.resolve());

@@ -1,25 +1,15 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '@/design-system';
+import { toWholeSeconds } from '@/domain/stopwatch';
 import { formatDuration } from '@/domain/text/formatDuration';
+import { useElapsedMs } from '@/hooks/useElapsedMs';
 
-import { useRunController } from '../RunContext';
-import { getElapsedMs } from '../runState';
-
-const TICK_INTERVAL_MS = 200;
+import { useRunState } from '../RunContext';
 
 export function ElapsedClock() {
-  const { store } = useRunController();
-  const [elapsedMs, setElapsedMs] = useState(() => getElapsedMs(store.getState()));
-
-  useEffect(() => {
-    const readClock = () => setElapsedMs(getElapsedMs(store.getState()));
-    const intervalId = setInterval(readClock, TICK_INTERVAL_MS);
-    return () => clearInterval(intervalId);
-  }, [store]);
-
-  const elapsedTime = formatDuration(elapsedMs / 1000);
+  const stopwatch = useRunState((state) => state.stopwatch);
+  const elapsedTime = formatDuration(toWholeSeconds(useElapsedMs(stopwatch, 1000)));
   return (
     <Text
       role="timer"

@@ -7,7 +7,7 @@ import { HidingOptions, type HidingProps, RECITE_MODE_LABELS } from './HidingOpt
 
 /** Names the current mode, and opens the sheet that changes it. */
 export function HidingButton(hidingProps: HidingProps) {
-  const { isNarrow, isShort, isTwoPane } = useLayout();
+  const { isNarrow, isShort, isTwoPane, hasLargeText } = useLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
   const modeLabel = RECITE_MODE_LABELS[hidingProps.hiding.mode];
@@ -22,7 +22,7 @@ export function HidingButton(hidingProps: HidingProps) {
         icon={isNarrow || isTwoPane ? undefined : 'eyeOff'}
         trailingIcon="chevronUp"
         onPress={() => setIsSheetOpen(true)}
-        style={styles.button}
+        style={[styles.button, hasLargeText && styles.fullWidth]}
       />
       <BottomSheet
         isOpen={isSheetOpen}
@@ -36,4 +36,7 @@ export function HidingButton(hidingProps: HidingProps) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexShrink: 1, minHeight: size.control } });
+const styles = StyleSheet.create({
+  button: { flexShrink: 1, minHeight: size.control },
+  fullWidth: { width: '100%' },
+});

@@ -1,18 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import { DensitySlider } from '@/components/DensitySlider';
 import { HIDING_MODE_LABELS } from '@/components/hidingModeLabels';
 import { LabeledSlider, RadioRow, spacing, SwitchRow } from '@/design-system';
-import {
-  getProgressivePct,
-  MAX_DENSITY_PCT,
-  MIN_DENSITY_PCT,
-  PROGRESSIVE_ROUND_COUNT,
-} from '@/domain/hiding/density';
+import { getProgressivePct, PROGRESSIVE_ROUND_COUNT } from '@/domain/hiding/density';
 import type { ReciteHiding } from '@/domain/recite/reciteHiding';
 import { HIDING_MODES } from '@/domain/records/fields';
 import type { ReciteMode } from '@/domain/records/recitation';
-
-const DENSITY_STEP_PCT = 10;
 
 const RECITE_MODES: readonly ReciteMode[] = [...HIDING_MODES, 'none'];
 
@@ -63,14 +57,9 @@ function ModeAdjustment({ hiding, onChangeHiding }: HidingProps) {
     case 'randomWords':
     case 'fillBlanks':
       return (
-        <LabeledSlider
-          label="Words hidden"
-          valueLabel={`${hiding.densityPct}%`}
-          value={hiding.densityPct}
-          minimumValue={MIN_DENSITY_PCT}
-          maximumValue={MAX_DENSITY_PCT}
-          step={DENSITY_STEP_PCT}
-          onValueChange={(densityPct) => onChangeHiding({ ...hiding, densityPct })}
+        <DensitySlider
+          densityPct={hiding.densityPct}
+          onChange={(densityPct) => onChangeHiding({ ...hiding, densityPct })}
         />
       );
     case 'progressive':

@@ -1,13 +1,15 @@
 import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import Animated, {
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withRepeat,
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
 
-import { Button, durationMs, useAnnouncement } from '@/design-system';
+import { Button, durationMs, useLayout } from '@/design-system';
 import type { RunSetup } from '@/domain/recite/RunSetup';
 import { formatHint, getNextHint } from '@/domain/recite/hints';
 
@@ -21,32 +23,35 @@ const PULSE_TIMING = { duration: durationMs.sheet };
 
 /** Turns orange and pulses after a few seconds without a word. */
 export function HintButton({ setup }: { setup: RunSetup }) {
+  const { hasLargeText } = useLayout();
   const { addHint } = useRunController();
   const hints = useRunState((state) => state.hints);
   const nextHint = getNextHint(setup, usePosition(setup), hints);
   const isSuggested = useIsSilentFor(ATTENTION_DELAY_MS) && nextHint !== null;
-  const pulseStyle = usePulse(isSuggested);
+  const isMotionReduced = useReducedMotion();
+  const pulseStyle = usePulse(isSuggested && !isMotionReduced);
 
-  const latestHint = hints.at(-1);
-  useAnnouncement(latestHint && formatHint(setup.parsedText, latestHint));
+  // The open microphone hears a screen reader, so a hint is announced only when it is requested.
+  const showHint = () => {
+    if (!nextHint) return;
+    addHint(nextHint);
+    AccessibilityInfo.announceForAccessibility(formatHint(setup.parsedText, nextHint));
+  };
 
   return (
-    <Animated.View style={pulseStyle}>
+    <Animated.View testID="hint-pulse" style={pulseStyle}>
       <Button
         label="Hint"
         accessibilityHint={isSuggested ? 'Stuck? This shows what comes next.' : undefined}
-        icon="hint"
+        icon={hasLargeText ? undefined : 'hint'}
         variant={isSuggested ? 'primary' : 'secondary'}
         disabled={nextHint === null}
-        onPress={() => {
-          if (nextHint) addHint(nextHint);
-        }}
+        onPress={showHint}
       />
     </Animated.View>
   );
 }
 
-/** Reanimated skips the animation when motion is reduced. */
 function usePulse(isActive: boolean) {
   const scale = useSharedValue(1);
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { IconButton, Row, size, spacing } from '@/design-system';
+import { IconButton, Row, size, spacing, useLayout } from '@/design-system';
 import type { RunSetup } from '@/domain/recite/RunSetup';
 
 import { ElapsedClock } from './ElapsedClock';
@@ -13,6 +13,7 @@ import { useIsSilentFor } from '../useIsSilentFor';
 const NOT_HEARING_DELAY_MS = 12_000;
 
 export function ListeningToolbar({ setup }: { setup: RunSetup }) {
+  const { hasLargeText } = useLayout();
   const { stop } = useRunController();
   const isListening = useRunState((state) => state.phase === 'listening');
   const isAtEnd = useRunState((state) => state.position?.nextWordIndex === setup.wordRange.end);
@@ -32,9 +33,10 @@ export function ListeningToolbar({ setup }: { setup: RunSetup }) {
       isOutlined={isListening}
     >
       <HintButton setup={setup} />
-      <Row gap="md" style={styles.meter}>
+      {/* With `flexGrow` alone, Yoga gives this row the capsule's whole width. */}
+      <Row flex={1} gap="md" justify="center" style={styles.meter}>
         <ElapsedClock />
-        <Waveform />
+        {!hasLargeText && <Waveform />}
       </Row>
       <IconButton
         icon="stop"
@@ -47,4 +49,4 @@ export function ListeningToolbar({ setup }: { setup: RunSetup }) {
   );
 }
 
-const styles = StyleSheet.create({ meter: { flexGrow: 1, paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({ meter: { paddingHorizontal: spacing.xs } });

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { Button, ListGroup, useLayout } from '@/design-system';
+import { Button, ListGroup, spacing, Text, useLayout } from '@/design-system';
 import { useLimits } from '@/stores/StoresContext';
 
 import { HidingButton } from './HidingButton';
-import { HidingOptions, type HidingProps } from './HidingOptions';
+import { HidingOptions, type HidingProps, RECITE_MODE_LABELS } from './HidingOptions';
 import { Toolbar } from './Toolbar';
 import type { StartGate } from '../useStartGate';
 
@@ -21,7 +21,13 @@ export function ReadyToolbar({ gate, ...hidingProps }: HidingProps & { gate: Sta
   return (
     <>
       <Toolbar caption={isChecking ? 'Checking this device…' : readyCaption}>
-        {!hasModeCard && <HidingButton {...hidingProps} />}
+        {hasModeCard ? (
+          <Text variant="bodyStrong" style={styles.modeLabel}>
+            {RECITE_MODE_LABELS[hidingProps.hiding.mode]}
+          </Text>
+        ) : (
+          <HidingButton {...hidingProps} />
+        )}
         <Button
           label="Start"
           icon="mic"
@@ -39,4 +45,7 @@ export function ReadyToolbar({ gate, ...hidingProps }: HidingProps & { gate: Sta
   );
 }
 
-const styles = StyleSheet.create({ startButton: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  startButton: { flexGrow: 1 },
+  modeLabel: { paddingHorizontal: spacing.lg },
+});

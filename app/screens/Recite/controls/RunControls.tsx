@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 
-import { Button, NoticeCard, Text, useAnnouncement, useColors } from '@/design-system';
+import { Button, NoticeCard, Text, useColors } from '@/design-system';
 import type { RunSetup } from '@/domain/recite/RunSetup';
 
 import { ListeningToolbar } from './ListeningToolbar';
@@ -36,9 +36,9 @@ export function RunControls({ setup }: { setup: RunSetup }) {
   }
 }
 
+/** Not announced: the microphone can still be open, and Result announces the score. */
 function ScoringToolbar() {
   const colors = useColors();
-  useAnnouncement('Scoring');
   return (
     <Toolbar caption="Checking every word.">
       <ActivityIndicator aria-hidden color={colors.fill.primary} />

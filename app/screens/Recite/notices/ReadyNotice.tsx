@@ -4,7 +4,7 @@ import { useRunState } from '../RunContext';
 
 /** Shown above Start: why the last run has no score, or how a first run goes. */
 export function ReadyNotice({ isFirstTry }: { isFirstTry: boolean }) {
-  const { isShort, isTwoPane } = useLayout();
+  const { isShort, isTwoPane, hasLargeText } = useLayout();
   const phase = useRunState((state) => state.phase);
   if (phase === 'silent') {
     return (
@@ -26,7 +26,8 @@ export function ReadyNotice({ isFirstTry }: { isFirstTry: boolean }) {
       />
     );
   }
-  if (isFirstTry && (isTwoPane || !isShort)) {
+  const hasSpareHeight = isTwoPane || !(isShort || hasLargeText);
+  if (isFirstTry && hasSpareHeight) {
     return (
       <NoticeCard
         icon="personVoice"

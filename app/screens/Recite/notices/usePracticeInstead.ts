@@ -1,12 +1,13 @@
 import type { RunSetup } from '@/domain/recite/RunSetup';
-import { useRootNavigation } from '@/routes';
+
+import { useReplaceRehearsal } from '../useReplaceRehearsal';
 
 /** Returns the action that replaces Recite with Practice on the same sections. */
 export function usePracticeInstead({ textId, sectionRange }: RunSetup) {
-  const navigation = useRootNavigation();
+  const replaceRehearsal = useReplaceRehearsal();
   return {
     label: 'Practice instead',
     onPress: () =>
-      navigation.replace('Practice', { textId, sectionRange: sectionRange ?? undefined }),
+      replaceRehearsal('Practice', { textId, sectionRange: sectionRange ?? undefined }),
   };
 }

@@ -7,6 +7,7 @@ import {
   getCurrentRouteName,
   openScreen,
   pressButton,
+  setWindowSize,
 } from '@tests/support/interactions';
 import { openRecite, TWO_SECTION_BODY } from '@tests/support/recitation';
 
@@ -23,6 +24,16 @@ describe('summary', () => {
     expect(screen.queryByText('75%')).not.toBeOnTheScreen();
 
     await advanceTime(800);
+
+    expect(screen.getByText('75%')).toBeOnTheScreen();
+  });
+
+  it('does not count up again after a rotation', async () => {
+    await openResult('one two four');
+    await setWindowSize({ width: 390, height: 844 });
+    await advanceTime(800);
+
+    await setWindowSize({ width: 844, height: 390 });
 
     expect(screen.getByText('75%')).toBeOnTheScreen();
   });

@@ -75,6 +75,7 @@ describe('stored runs', () => {
 describe('the outcome', () => {
   it.each([
     { seconds: 2, slotSeconds: 60, title: 'Too short to count', message: /after your last line/ },
+    { seconds: 6, slotSeconds: 60, title: '0:54 to spare', message: /too quick/ },
     { seconds: 48, slotSeconds: 60, title: '0:12 to spare', message: /150 words a minute/ },
     { seconds: 60, slotSeconds: 60, title: 'Right on time', message: /120 words a minute/ },
     {

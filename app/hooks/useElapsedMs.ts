@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { useLifecycleEvent } from '@/hooks/useLifecycleEvent';
+import { getElapsedMs, type Stopwatch } from '@/domain/stopwatch';
 
-import { getElapsedMs, type Stopwatch } from './stopwatch';
+import { useLifecycleEvent } from './useLifecycleEvent';
 
 /** Returns the elapsed time. It updates at each multiple of `intervalMs` and on foreground. */
 export function useElapsedMs(stopwatch: Stopwatch, intervalMs: number): number {
