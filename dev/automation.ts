@@ -3,7 +3,7 @@ import { navigationRef } from '@/navigators/navigationRef';
 import type { Services } from '@/services/Services';
 
 import type { FakeServices } from './createFakeServices';
-import { addText, spendFreeRecitations } from './demo/arrangeLibrary';
+import { addRecitedTexts, addText, spendFreeRecitations } from './demo/arrangeLibrary';
 import { loadDemoLibrary } from './demo/loadDemoLibrary';
 import { saveTranscript, type TranscriptInput } from './demo/saveTranscript';
 import { openStores } from './openStores';
@@ -21,6 +21,8 @@ function createAutomation(services: Services, fakes: FakeServices, restartApp: (
       addText(await openStores(services), overrides),
     saveTranscript: async (input: TranscriptInput) =>
       saveTranscript(await openStores(services), input),
+    addRecitedTexts: async (bodies: string[], runCount: number) =>
+      addRecitedTexts(await openStores(services), bodies, runCount),
     spendFreeRecitations: async (recitationCount: number) =>
       spendFreeRecitations(await openStores(services), recitationCount),
   };

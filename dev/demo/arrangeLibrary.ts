@@ -28,3 +28,17 @@ export async function spendFreeRecitations(stores: Stores, recitationCount: numb
   }
   await stores.library.getState().deleteText(textId);
 }
+
+/** Adds one text per body, each with `runCount` word-perfect runs. */
+export async function addRecitedTexts(
+  stores: Stores,
+  bodies: string[],
+  runCount: number,
+): Promise<void> {
+  for (const body of bodies) {
+    const { id: textId } = await addText(stores, { body });
+    for (let runIndex = 0; runIndex < runCount; runIndex += 1) {
+      await saveTranscript(stores, { textId, transcript: body });
+    }
+  }
+}

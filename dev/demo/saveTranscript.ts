@@ -6,7 +6,6 @@ import type { IndexRange } from '@/domain/text/types';
 import type { Stores } from '@/stores/createStores';
 import { getParsedText } from '@/stores/getParsedText';
 
-
 export interface TranscriptInput {
   textId: string;
   transcript: string;
