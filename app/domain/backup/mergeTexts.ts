@@ -4,7 +4,7 @@ import { MAX_TITLE_LENGTH, type TextRecord, textSchema } from '../records/text';
 const COPY_TITLE_SUFFIX = ' (other version)';
 
 function isEditedFrom(text: TextRecord, other: TextRecord): boolean {
-  return text.earlierRevisions?.some(({ id }) => id === other.revisionId) ?? false;
+  return text.earlierRevisionIds?.includes(other.revisionId) ?? false;
 }
 
 /** `local` is the newer on a tie. */
@@ -18,7 +18,7 @@ function orderByUpdatedAt(local: TextRecord, imported: TextRecord) {
 export function mergeTexts(local: TextRecord, imported: TextRecord): TextRecord {
   const { newer, older } = orderByUpdatedAt(local, imported);
   const bodySource = isEditedFrom(older, newer) ? older : newer;
-  const { body, revisionId, earlierRevisions, wordCount, isSample } = bodySource;
+  const { body, revisionId, earlierRevisionIds, wordCount, isSample } = bodySource;
   const newSpellings = imported.acceptedSpellings.filter(
     (spelling) => !local.acceptedSpellings.some((other) => isSameRecord(other, spelling)),
   );
@@ -26,7 +26,7 @@ export function mergeTexts(local: TextRecord, imported: TextRecord): TextRecord 
     ...newer,
     body,
     revisionId,
-    earlierRevisions,
+    earlierRevisionIds,
     wordCount,
     isSample,
     acceptedSpellings: [...local.acceptedSpellings, ...newSpellings],

@@ -3,7 +3,6 @@ import { isSameRecord } from './isSameRecord';
 import type { ReviewSchedule } from '../records/schedule';
 import { type TalkAt, type TextRecord, textSchema } from '../records/text';
 import { applyTalkDateChange } from '../scheduling/applyTalkDateChange';
-import { foldWord } from '../text/foldWord';
 import { parseText } from '../text/parseText';
 
 /** The fields of a text that the user enters. */
@@ -13,26 +12,17 @@ export type TextInput = Pick<
 >;
 
 /** Throws when `body` has no speakable word. */
-export function parseWords(body: string): string[] {
+export function countWords(body: string): number {
   const { words } = parseText(body);
   if (words.length === 0) throw new RangeError('body must have at least one speakable word');
-  return words.map(({ text }) => text);
+  return words.length;
 }
 
 function createRevisionFields(text: TextRecord, body: string, revisionId: string) {
-  const foldWords = (words: string[]) => words.map((word) => foldWord(word, text.locale));
-  const words = parseWords(body);
-  const hasSameWords = isSameRecord(foldWords(words), foldWords(parseWords(text.body)));
-  const earlierRevisions = [
-    ...(text.earlierRevisions ?? []),
-    { id: text.revisionId, hasSameWords },
-  ];
   return {
     revisionId,
-    earlierRevisions: hasSameWords
-      ? earlierRevisions
-      : earlierRevisions.map(({ id }) => ({ id, hasSameWords: false })),
-    wordCount: words.length,
+    earlierRevisionIds: [...(text.earlierRevisionIds ?? []), text.revisionId],
+    wordCount: countWords(body),
     // A sample whose body was edited is the user's own text.
     isSample: false,
   };

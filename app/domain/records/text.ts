@@ -28,12 +28,6 @@ export type TalkAt = z.infer<typeof talkAtSchema>;
 const acceptedSpellingSchema = z.object({ word: z.string(), heard: z.string() });
 export type AcceptedSpelling = z.infer<typeof acceptedSpellingSchema>;
 
-const earlierRevisionSchema = z.object({
-  id: idSchema,
-  /** Whether every edit since changed only spacing, case, punctuation or annotations. */
-  hasSameWords: z.boolean(),
-});
-
 export const textSchema = z.object({
   id: idSchema,
   title: z.string().min(1).max(MAX_TITLE_LENGTH),
@@ -41,7 +35,7 @@ export const textSchema = z.object({
   /** Changes whenever `body` does. */
   revisionId: idSchema,
   /** The revisions that `body` was edited from, oldest first. Absent until its first edit. */
-  earlierRevisions: z.array(earlierRevisionSchema).optional(),
+  earlierRevisionIds: z.array(idSchema).optional(),
   /** Derived from `body`, and stored so that lists need not parse every text. */
   wordCount: countSchema,
   locale: localeSchema,

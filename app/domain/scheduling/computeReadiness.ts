@@ -57,7 +57,7 @@ function measureReviews({ text, schedule, today }: ReadinessInput) {
   return { value, weight: WEIGHTS.reviews, detail: { onTimeCount, reviewCount } };
 }
 
-/** Returns null until the text's current words have a whole-text recitation. */
+/** Returns null until the current revision has a whole-text recitation. */
 export function computeReadiness(input: ReadinessInput): Readiness | null {
   const scores = measureScores(input);
   if (!scores) return null;

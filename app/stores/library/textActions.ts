@@ -1,6 +1,6 @@
 import { TextLimitError } from '@/domain/library/TextLimitError';
 import { createEntry } from '@/domain/library/createEntry';
-import { editText, parseWords, rescheduleForTalk, type TextInput } from '@/domain/library/editText';
+import { countWords, editText, rescheduleForTalk, type TextInput } from '@/domain/library/editText';
 import { getSampleLocale, SAMPLE_TEXT } from '@/domain/library/sampleText';
 import type { HidingMode } from '@/domain/records/fields';
 import { type TextRecord, textSchema } from '@/domain/records/text';
@@ -21,7 +21,7 @@ async function insertText(
   const text = textSchema.parse({
     ...fields,
     id: context.createId(),
-    wordCount: parseWords(textSchema.shape.body.parse(fields.body)).length,
+    wordCount: countWords(textSchema.shape.body.parse(fields.body)),
     createdAt,
     updatedAt: createdAt,
     acceptedSpellings: [],
