@@ -1,12 +1,15 @@
 import { findLowerBound } from './occurrences';
 import { isUnrecited, MIN_RUN_LENGTH, selectRuns } from './runs';
-import { getHeardLength, getWholeSpan, listGaps } from './spans';
+import { countTextWords, getHeardLength, getWholeSpan, listGaps } from './spans';
 import { listReadings } from '../spokenForms/numberWords';
 import type { Lattice, LatticePair, Span } from '../spokenForms/types';
 import { listIndexes } from '../text/ranges';
 
-/** Speeches repeat phrases of three words, such as "dedicated to the". */
 const MIN_RESTART_LENGTH = 4;
+/** A restart can match a shorter run by chance, because texts repeat their phrases. */
+const MIN_RECITED_RUN_LENGTH = 10;
+/** Even a poorly recognized recitation has this share of its heard words matched. */
+const MIN_RECITED_SHARE = 2 / 3;
 /** A longer gap in the transcript is unrelated speech, whose fillers cannot matter. */
 const MAX_FILLER_GAP_LENGTH = 40;
 
@@ -53,13 +56,20 @@ function findFillers(pair: LatticePair, matches: readonly Span[]): number[] {
   });
 }
 
+/** Whether `scattered` has matches, but too few to explain either side of `gap`. */
+function areChanceMatches(scattered: readonly Span[], gap: Span): boolean {
+  const wordCount = countTextWords(scattered);
+  return (
+    wordCount > 0 &&
+    wordCount < MIN_RECITED_SHARE * getHeardLength(gap) &&
+    isUnrecited(gap, scattered)
+  );
+}
+
 /** Finds the heard words that repeat earlier text but were aligned with text that was left out. */
 function findRestarts(pair: LatticePair, matches: readonly Span[]): number[] {
-  const gaps = listGapsBetweenRuns(pair, matches, MIN_RESTART_LENGTH)
-    .filter(
-      ({ gap, scattered }) =>
-        gap.textStart > 0 && scattered.length > 0 && isUnrecited(gap, scattered),
-    )
+  const gaps = listGapsBetweenRuns(pair, matches, MIN_RECITED_RUN_LENGTH)
+    .filter(({ gap, scattered }) => gap.textStart > 0 && areChanceMatches(scattered, gap))
     .map(({ gap }) => gap);
   const firstTextEnds = new Map<string, number>();
   listNgrams(pair.text, 0, gaps.at(-1)?.textStart ?? 0, MIN_RESTART_LENGTH).forEach(

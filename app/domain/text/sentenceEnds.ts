@@ -22,6 +22,9 @@ const TITLE_PATTERN =
 const NUMBER_LABEL_PATTERN =
   /^(?:nos?|nr|núm|pp|pág|vol|ch|fig|art|abs|sec|ex|ca|est|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec|стр)$/i;
 
+/** An abbreviated book of scripture with its chapter and verse, without the period: `Cor 13:4`. */
+const SCRIPTURE_REFERENCE_PATTERN = /^[A-Z][a-z]{1,4} \d+:\d/;
+
 /** An initial or a dotted abbreviation such as `U.S` or `p.m`, but not a one-letter word. */
 const INITIALS_PATTERN = /^(?![Iaeioyàèéя]$)(?:\p{L}{1,2}\.){0,6}[\p{Lu}\p{Ll}]$/u;
 
@@ -49,6 +52,7 @@ interface PeriodContext {
 export function isFinalPeriod(context: PeriodContext): boolean {
   const { previousWord, word, nextWord, isNextWordDotted } = context;
   if (LEADING_ABBREVIATION_PATTERN.test(word)) return false;
+  if (SCRIPTURE_REFERENCE_PATTERN.test(`${word} ${nextWord}`)) return false;
   if (NUMBER_LABEL_PATTERN.test(word)) return !/^\d/.test(nextWord);
   if (/^\d{1,3}$/.test(word)) {
     // A number that starts its sentence labels it: "1. Listen first".

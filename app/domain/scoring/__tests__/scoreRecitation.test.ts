@@ -126,6 +126,12 @@ describe('stopping early', () => {
     expect(scoreText(`${body} ${SPEECH}`, `${opening} ${opening}`).notReachedIndex).toBe(13);
   });
 
+  it('does not credit the next refrain to a restarted stanza', () => {
+    const stanza = 'the river runs beneath the hill and all is still\ncarry me home again';
+    const body = `${stanza}\n\n${sliceSpeech(0, 24)}\ncarry me home again`;
+    expect(scoreText(body, `${stanza} ${stanza}`).notReachedIndex).toBe(14);
+  });
+
   it('credits the last word after a filler that the later text contains', () => {
     const body = `${sliceSpeech(0, 24)} As you know, it did.`;
     expect(scoreText(body, 'now we are you know engaged').notReachedIndex).toBe(4);

@@ -46,3 +46,7 @@ describe('parseText sentences', () => {
     expect(lines.map((line) => getRangeLength(line.wordRange))).toEqual([120, 120, 60]);
   });
 });
+
+it('does not end a sentence inside a scripture reference', () => {
+  expect(parseLines('Read 1 Cor. 13:4 today.')).toEqual(['Read 1 Cor. 13:4 today.']);
+});
