@@ -21,7 +21,10 @@ export async function captureState({ page }: AppDriver, stateName: string): Prom
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(SETTLE_MS);
-      await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+      // Headless Chromium sometimes starts no idle period, even with no script running.
+      await page.evaluate(
+        () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 })),
+      );
       await page.screenshot({ path: `screenshots/${stateName}/${name}-${colorScheme}.png` });
     }
   }
