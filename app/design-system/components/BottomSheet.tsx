@@ -1,7 +1,8 @@
 import { type ReactNode, useEffect, useMemo } from 'react';
-import { PanResponder, ScrollView, StyleSheet, View } from 'react-native';
+import { PanResponder, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { FadingScrollView } from './FadingScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Row, Stack } from './Stack';
@@ -40,9 +41,10 @@ function SheetPanel({ title, onClose, footer, isFullHeight, children }: SheetPan
   const { isTwoPane } = useLayout();
   const insets = useScreenInsets();
   const { slideStyle, dragHandlers } = useSheetSlide(onClose);
+  // The content and the footer each end with padding of their own.
   const shapeStyle = isTwoPane
     ? styles.floating
-    : [styles.docked, { paddingBottom: insets.bottom }];
+    : [styles.docked, { paddingBottom: insets.bottom - spacing.sm }];
   return (
     <Animated.View
       style={[
@@ -52,7 +54,7 @@ function SheetPanel({ title, onClose, footer, isFullHeight, children }: SheetPan
         slideStyle,
       ]}
     >
-      <Surface surface="sheet" gap="sm" style={[styles.panel, shapeStyle]}>
+      <Surface surface="sheet" style={[styles.panel, shapeStyle]}>
         <Row justify="space-between" gap="md" style={styles.header} {...dragHandlers}>
           <Text role="heading" variant="cardTitle">
             {title}
@@ -62,13 +64,7 @@ function SheetPanel({ title, onClose, footer, isFullHeight, children }: SheetPan
         {isFullHeight ? (
           <View style={[styles.content, styles.fill]}>{children}</View>
         ) : (
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <FadingScrollView contentContainerStyle={styles.content}>{children}</FadingScrollView>
         )}
         {footer !== undefined && <Stack style={[styles.content, styles.footer]}>{footer}</Stack>}
       </Surface>
@@ -102,10 +98,10 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   frame: { flexShrink: 1, width: '100%' },
   floatingFrame: { maxWidth: size.column },
-  panel: { flexGrow: 1, flexShrink: 1 },
+  panel: { flexGrow: 1, flexShrink: 1, overflow: 'hidden' },
   docked: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
-  floating: { paddingBottom: spacing.xl, borderRadius: radius.sheet },
-  header: { paddingTop: spacing.lg, paddingLeft: spacing.xl, paddingRight: spacing.lg },
+  floating: { paddingBottom: spacing.sm, borderRadius: radius.sheet },
+  header: { padding: spacing.lg, paddingBottom: spacing.sm, paddingLeft: spacing.xl },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl },
-  footer: { paddingTop: spacing.sm },
+  footer: { paddingBottom: spacing.lg },
 });

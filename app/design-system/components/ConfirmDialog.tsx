@@ -1,8 +1,8 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from './Button';
+import { FadingScrollView } from './FadingScrollView';
 import { Overlay } from './Overlay';
-import { Stack } from './Stack';
 import { Surface } from './Surface';
 import { Text } from './Text';
 import { radius, spacing } from '../tokens/scale';
@@ -29,29 +29,27 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   return (
     <Overlay isOpen={isOpen} onClose={onCancel} position="center">
-      <Surface surface="sheet" style={styles.dialog}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          <Stack gap="sm">
-            <Text role="heading" variant="cardTitle">
-              {title}
-            </Text>
-            <Text color="secondary">{message}</Text>
-          </Stack>
-          <Stack gap="sm">
-            <Button label={confirmLabel} variant="danger" onPress={onConfirm} />
-            <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
-          </Stack>
-        </ScrollView>
+      <Surface surface="sheet" gap="sm" style={styles.dialog}>
+        <FadingScrollView contentContainerStyle={styles.text}>
+          <Text role="heading" variant="cardTitle">
+            {title}
+          </Text>
+          <Text color="secondary">{message}</Text>
+        </FadingScrollView>
+        <Button label={confirmLabel} variant="danger" onPress={onConfirm} />
+        <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
       </Surface>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { flexShrink: 1, width: '100%', maxWidth: 400, borderRadius: radius.sheet },
-  content: { gap: spacing.xl, padding: spacing.xl },
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 400,
+    padding: spacing.xl,
+    borderRadius: radius.sheet,
+  },
+  text: { gap: spacing.sm },
 });

@@ -15,6 +15,8 @@ interface FieldFrameProps {
   /** Shown at the end of the label's row, such as a character count. */
   labelAccessory?: ReactNode;
   error?: string;
+  /** Marks the box, for a caller that places the `FieldError` itself. */
+  isInvalid?: boolean;
   icon?: IconName;
   /** Shown inside the box after the content, such as a unit or a clear button. */
   suffix?: ReactNode;
@@ -25,15 +27,15 @@ export function FieldFrame({
   label,
   labelAccessory,
   error,
+  isInvalid = error !== undefined,
   icon,
   suffix,
   isFocused,
   children,
 }: FieldFrameProps & { isFocused?: boolean; children: ReactNode }) {
   const colors = useColors();
-  useAnnouncement(error);
   const validBorderColor = isFocused ? colors.fill.primary : colors.field.border;
-  const borderColor = error ? colors.fill.danger : validBorderColor;
+  const borderColor = isInvalid ? colors.fill.danger : validBorderColor;
   return (
     <Stack gap="sm">
       {label !== undefined && (
@@ -49,12 +51,17 @@ export function FieldFrame({
         {children}
         {suffix}
       </Row>
-      {error !== undefined && (
-        <Text role="alert" variant="small" color="danger">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <FieldError message={error} />}
     </Stack>
+  );
+}
+
+export function FieldError({ message }: { message: string }) {
+  useAnnouncement(message);
+  return (
+    <Text role="alert" variant="small" color="danger">
+      {message}
+    </Text>
   );
 }
 
@@ -67,6 +74,7 @@ export function TextField({
   label,
   labelAccessory,
   error,
+  isInvalid,
   icon,
   suffix,
   onFocus,
@@ -78,7 +86,7 @@ export function TextField({
   const schemeName = useSchemeName();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <FieldFrame {...{ label, labelAccessory, error, icon, suffix, isFocused }}>
+    <FieldFrame {...{ label, labelAccessory, error, isInvalid, icon, suffix, isFocused }}>
       <TextInput
         aria-label={label}
         keyboardAppearance={schemeName}

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
 import { Icon } from './Icon';
-import { Row, Stack } from './Stack';
+import { Stack } from './Stack';
 import { Text } from './Text';
-import { Touchable, type TouchableProps } from './Touchable';
+import { Touchable, TouchArea, type TouchableProps } from './Touchable';
 import { useColors } from '../theme/ThemeContext';
 import { radius, size, spacing } from '../tokens/scale';
 
@@ -22,7 +22,7 @@ function RowText({ title, maxTitleLineCount, subtitle }: RowTextProps) {
         {title}
       </Text>
       {subtitle !== undefined && (
-        <Text variant="small" color="secondary" align="left">
+        <Text variant="small" color="secondary">
           {subtitle}
         </Text>
       )}
@@ -92,8 +92,9 @@ interface SwitchRowProps extends RowTextProps {
 
 export function SwitchRow({ title, subtitle, value, onValueChange }: SwitchRowProps) {
   const colors = useColors();
+  // The switch alone is smaller than a touch target, so the whole row takes a tap.
   return (
-    <Row style={styles.row}>
+    <TouchArea onPress={() => onValueChange(!value)} style={styles.row}>
       <RowText title={title} subtitle={subtitle} />
       {/* The iOS Switch sets alignSelf to flex-start, so a wrapper centres it. */}
       <View>
@@ -106,7 +107,7 @@ export function SwitchRow({ title, subtitle, value, onValueChange }: SwitchRowPr
           ios_backgroundColor={colors.switchTrack}
         />
       </View>
-    </Row>
+    </TouchArea>
   );
 }
 

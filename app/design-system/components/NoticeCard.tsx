@@ -5,6 +5,7 @@ import { Row, Stack } from './Stack';
 import { Card } from './Surface';
 import { Text } from './Text';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useLayout } from '../hooks/useLayout';
 import type { TileColor } from '../theme/ColorRoles';
 import type { IconName } from '../tokens/icons';
 
@@ -20,10 +21,11 @@ interface NoticeCardProps {
 /** States a problem or an outcome, and announces it to a screen reader. */
 export function NoticeCard({ icon, color = 'yellow', title, message, children }: NoticeCardProps) {
   useAnnouncement(`${title}. ${message}`);
+  const { hasLargeText } = useLayout();
   return (
     <Card gap="md">
       <Row gap="md" align="flex-start">
-        <IconTile icon={icon} color={color} />
+        {!hasLargeText && <IconTile icon={icon} color={color} />}
         <Stack flex={1} gap="xxs">
           <Text role="heading" variant="bodyStrong">
             {title}

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
@@ -8,7 +9,7 @@ import { useColors } from '../theme/ThemeContext';
 
 interface OverlayProps {
   isOpen: boolean;
-  /** Called for a tap on the scrim, Android's back button and VoiceOver's escape gesture. */
+  /** Called for a tap on the scrim, Android's back button, VoiceOver's escape and a screen change. */
   onClose: () => void;
   position: 'center' | 'bottom';
   children: ReactNode;
@@ -19,6 +20,14 @@ export function Overlay({ isOpen, onClose, position, children }: OverlayProps) {
   const colors = useColors();
   const insets = useScreenInsets();
   const isCentered = position === 'center';
+
+  // A native modal would stay in front of a screen that a notification tap pushes over its owner.
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (!isOpen) return;
+    return navigation.addListener('blur', () => onClose());
+  }, [navigation, isOpen, onClose]);
+
   return (
     <Modal
       visible={isOpen}

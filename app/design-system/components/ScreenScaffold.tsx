@@ -64,6 +64,7 @@ export function ScreenScaffold({
             <KeyboardAwareScrollView
               bottomOffset={footerHeight + spacing.lg}
               keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="interactive"
               contentContainerStyle={[
                 styles.scrollContent,
                 gutters,

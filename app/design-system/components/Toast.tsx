@@ -1,4 +1,4 @@
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { Icon } from './Icon';
@@ -12,14 +12,16 @@ const TOAST_DURATION_MS = 6000;
 
 const toastConfig: ToastConfig = {
   error: ({ text1 }) => (
-    <Card surface="capsule" style={styles.toast}>
-      <Row gap="md">
-        <Icon name="error" size={size.iconLarge} color="danger" />
-        <Text role="alert" variant="smallStrong">
-          {text1}
-        </Text>
-      </Row>
-    </Card>
+    <View style={styles.frame}>
+      <Card surface="capsule">
+        <Row gap="md">
+          <Icon name="error" size={size.iconLarge} color="danger" />
+          <Text role="alert" variant="smallStrong">
+            {text1}
+          </Text>
+        </Row>
+      </Card>
+    </View>
   ),
 };
 
@@ -35,5 +37,6 @@ export function showErrorToast(message: string): void {
 }
 
 const styles = StyleSheet.create({
-  toast: { maxWidth: size.column, marginHorizontal: spacing.lg },
+  // Without a width, Yoga gives the text the whole row and the icon pushes the card off screen.
+  frame: { width: '100%', maxWidth: size.column, paddingHorizontal: spacing.lg },
 });

@@ -45,3 +45,8 @@ export function Touchable({ onPress, style, ...props }: TouchableProps) {
     />
   );
 }
+
+/** Extends a control's touch target to its row or card. A screen reader gets the children. */
+export function TouchArea(props: TouchableProps) {
+  return <Touchable role="none" accessible={false} focusable={false} {...props} />;
+}
