@@ -1,4 +1,4 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { type NavigationAction, useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useRootNavigation } from '@/routes';
@@ -10,7 +10,9 @@ import { useRootNavigation } from '@/routes';
 export function useLeaveConfirmation(hasUnsavedWork: boolean) {
   const navigation = useRootNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedWork, ({ data }) => setPendingAction(data.action));
+  // A covered screen cannot show its dialog. Only the deletion of its text removes one.
+  const isFocused = useIsFocused();
+  usePreventRemove(hasUnsavedWork && isFocused, ({ data }) => setPendingAction(data.action));
 
   return {
     isOpen: pendingAction !== null,
