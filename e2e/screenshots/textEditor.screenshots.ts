@@ -16,6 +16,15 @@ test('text-editor-errors', async ({ app, page }) => {
   await captureState(app, 'text-editor-errors');
 });
 
+test('text-editor-other-script', async ({ app, page }) => {
+  await app.pressButton('Add my own talk');
+  await page.getByLabel('Text', { exact: true }).fill('Я помню чудное мгновенье');
+  await app.pressButton(/^When is your talk/);
+  await app.pressControl('switch', 'Add a time');
+  await app.pressButton('Set date');
+  await captureState(app, 'text-editor-other-script');
+});
+
 test.describe('with a stored text', () => {
   test.beforeEach(async ({ app, page }) => {
     await app.loadDemoLibrary();

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { BottomFade, Card, Row, ScreenScaffold, spacing, Stack, useLayout } from '@/design-system';
+import {
+  Card,
+  FadingScrollView,
+  Row,
+  ScreenScaffold,
+  spacing,
+  Stack,
+  useLayout,
+} from '@/design-system';
 import type { LibraryEntry } from '@/domain/library/LibraryEntry';
 
 import { FullText } from './FullText';
@@ -45,8 +53,7 @@ export function DetailLayout({
       <Row flex={1} align="stretch" gap={isTablet ? 'xl' : 'lg'}>
         <Stack gap="sm" style={{ width: summaryPane.width }}>
           <Stack flex={1}>
-            <ScrollView contentContainerStyle={styles.sideContent}>{children}</ScrollView>
-            <BottomFade />
+            <FadingScrollView>{children}</FadingScrollView>
           </Stack>
           {!isShort && primaryAction}
         </Stack>
@@ -63,7 +70,6 @@ export function DetailLayout({
 
 const styles = StyleSheet.create({
   aboveText: { paddingBottom: spacing.lg },
-  sideContent: { paddingBottom: spacing.xl },
   textCard: { paddingVertical: spacing.md },
   tabletTextCard: { paddingTop: spacing.xl, paddingHorizontal: spacing.xl },
 });

@@ -5,7 +5,7 @@ import { useStartLimitedAction } from '@/hooks/useStartLimitedAction';
 import { useRootNavigation } from '@/routes';
 import { getParsedText } from '@/stores/getParsedText';
 
-import { TOOL_DISPLAYS, type ToolDisplay } from './toolDisplays';
+import { TOOL_DISPLAYS } from './toolDisplays';
 
 interface SectionSheetProps {
   isOpen: boolean;
@@ -19,38 +19,43 @@ export function SectionSheet({ isOpen, text, sectionIndex, onClose }: SectionShe
   const startLimitedAction = useStartLimitedAction();
   const params = { textId: text.id, sectionRange: { start: sectionIndex, end: sectionIndex + 1 } };
 
-  const renderTool = (
-    { label, icon, color }: ToolDisplay,
-    subtitle: string,
-    openTool: () => void,
-  ) => (
-    <ListRow
-      title={label}
-      subtitle={subtitle}
-      aria-label={`${label} section ${sectionIndex + 1}`}
-      leading={<IconTile icon={icon} color={color} />}
-      onPress={() => {
-        onClose();
-        openTool();
-      }}
-    />
-  );
+  const tools = [
+    {
+      ...TOOL_DISPLAYS.practice,
+      subtitle: 'Hide words and recall them',
+      openTool: () => navigation.navigate('Practice', params),
+    },
+    {
+      ...TOOL_DISPLAYS.readBack,
+      subtitle: 'Hear it read aloud',
+      openTool: () => navigation.navigate('ReadBack', params),
+    },
+    {
+      ...TOOL_DISPLAYS.recite,
+      subtitle: 'Say it and get a score',
+      openTool: () => startLimitedAction({ type: 'recite', params }),
+    },
+  ];
 
   return (
     <BottomSheet isOpen={isOpen} title={formatSectionRange(params.sectionRange)} onClose={onClose}>
-      <Text color="secondary" align="left" numberOfLines={2}>
+      <Text color="secondary" numberOfLines={2}>
         {getParsedText(text).sections[sectionIndex]?.title}
       </Text>
       <Stack>
-        {renderTool(TOOL_DISPLAYS.practice, 'Hide words and recall them', () =>
-          navigation.navigate('Practice', params),
-        )}
-        {renderTool(TOOL_DISPLAYS.readBack, 'Hear it read aloud', () =>
-          navigation.navigate('ReadBack', params),
-        )}
-        {renderTool(TOOL_DISPLAYS.recite, 'Say it and get a score', () =>
-          startLimitedAction({ type: 'recite', params }),
-        )}
+        {tools.map(({ label, icon, color, subtitle, openTool }) => (
+          <ListRow
+            key={label}
+            title={label}
+            subtitle={subtitle}
+            aria-label={`${label} section ${sectionIndex + 1}`}
+            leading={<IconTile icon={icon} color={color} />}
+            onPress={() => {
+              onClose();
+              openTool();
+            }}
+          />
+        ))}
       </Stack>
     </BottomSheet>
   );

@@ -1,8 +1,10 @@
-import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
 
 import { formatClockTime } from '@/components/formatClockTime';
+import { formatDay } from '@/components/formatDay';
 import { IconTile, ListRow, spacing, useColors, useSchemeName } from '@/design-system';
+import { toLocalDate } from '@/domain/scheduling/localDate';
+import { useNow } from '@/hooks/useNow';
 import type { DatePickerOptions } from '@/services/DatePicker';
 import { useServices } from '@/services/ServicesContext';
 
@@ -14,6 +16,7 @@ export function DateTimeControl({
   const { datePicker } = useServices();
   const colors = useColors();
   const schemeName = useSchemeName();
+  const now = useNow();
 
   if (datePicker.kind === 'inline') {
     return (
@@ -36,7 +39,9 @@ export function DateTimeControl({
   return (
     <ListRow
       title={isDate ? 'Date' : 'Time'}
-      subtitle={isDate ? format(options.value, 'EEEE d MMMM yyyy') : formatClockTime(options.value)}
+      subtitle={
+        isDate ? formatDay(toLocalDate(options.value), now) : formatClockTime(options.value)
+      }
       leading={<IconTile icon={isDate ? 'calendar' : 'clock'} color="blue" />}
       onPress={() => void openDialog()}
     />

@@ -1,8 +1,5 @@
-import { useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { useWatch } from 'react-hook-form';
 
-import { LanguageSheet } from '@/components/LanguageSheet';
 import { ListGroup, ListRow, SwitchRow } from '@/design-system';
 import { getLanguageName } from '@/domain/languages/getLanguageName';
 import { useReminderStore, useSettingsStore } from '@/stores/StoresContext';
@@ -12,12 +9,12 @@ import type { TextFormControl } from './useTextForm';
 interface OptionRowsProps {
   control: TextFormControl;
   onRemindersChange: (remindersOn: boolean) => void;
+  onPressLanguage: () => void;
 }
 
-export function OptionRows({ control, onRemindersChange }: OptionRowsProps) {
+export function OptionRows({ control, onRemindersChange, onPressLanguage }: OptionRowsProps) {
   const remindersOn = useWatch({ control, name: 'remindersOn' });
-  const { value: locale, onChange: setLocale } = useController({ control, name: 'locale' }).field;
-  const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
+  const locale = useWatch({ control, name: 'locale' });
   const isPermissionGranted = useReminderStore((state) => state.permission === 'granted');
   const wasPermissionRequested = useSettingsStore(
     (state) => state.settings.hasRequestedNotifications,
@@ -36,20 +33,7 @@ export function OptionRows({ control, onRemindersChange }: OptionRowsProps) {
         value={remindersOn}
         onValueChange={onRemindersChange}
       />
-      <ListRow
-        title="Language"
-        subtitle={getLanguageName(locale)}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsLanguageSheetOpen(true);
-        }}
-      />
-      <LanguageSheet
-        isOpen={isLanguageSheetOpen}
-        selectedLocale={locale}
-        onSelect={setLocale}
-        onClose={() => setIsLanguageSheetOpen(false)}
-      />
+      <ListRow title="Language" subtitle={getLanguageName(locale)} onPress={onPressLanguage} />
     </ListGroup>
   );
 }

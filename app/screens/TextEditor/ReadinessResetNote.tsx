@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 
-import { Icon, Row, size, Text } from '@/design-system';
+import { InlineNote } from '@/design-system';
 import type { LibraryEntry } from '@/domain/library/LibraryEntry';
 
 import type { TextFormControl } from './useTextForm';
@@ -17,11 +17,6 @@ export function ReadinessResetNote({
   const wasRecited = recitations.some(({ revisionId }) => revisionId === text.revisionId);
   if (body === text.body || !wasRecited) return null;
   return (
-    <Row gap="sm">
-      <Icon name="info" size={size.iconSmall} color="secondary" />
-      <Text variant="small" color="secondary">
-        Changing the text resets readiness. Your past results stay.
-      </Text>
-    </Row>
+    <InlineNote tone="info" message="Changing the text resets readiness. Your past results stay." />
   );
 }

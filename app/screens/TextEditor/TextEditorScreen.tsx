@@ -1,6 +1,7 @@
 import { Controller } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { LanguageSheet } from '@/components/LanguageSheet';
 import {
   Button,
   CompactHeader,
@@ -14,11 +15,13 @@ import type { RootScreenProps } from '@/routes';
 import { useLibraryStore } from '@/stores/StoresContext';
 
 import { BodyField } from './BodyField';
+import { LanguageMismatchNotice } from './LanguageMismatchNotice';
 import { OptionRows } from './OptionRows';
 import { ReadinessResetNote } from './ReadinessResetNote';
 import { TalkDateSheet } from './TalkDateSheet';
 import { TimingFields } from './TimingFields';
 import { useBodySummary } from './useBodySummary';
+import { useLanguageSheet } from './useLanguageSheet';
 import { useTextForm } from './useTextForm';
 
 export function TextEditorScreen({ navigation, route }: RootScreenProps<'TextEditor'>) {
@@ -32,6 +35,7 @@ export function TextEditorScreen({ navigation, route }: RootScreenProps<'TextEdi
     setRemindersOn,
     submitForm,
   } = useTextForm(entry?.text);
+  const { languageSheet, openLanguageSheet } = useLanguageSheet(control);
   const summary = useBodySummary(control);
   const { isTwoPane, sidePaneWidth, gutter } = useLayout();
 
@@ -78,6 +82,9 @@ export function TextEditorScreen({ navigation, route }: RootScreenProps<'TextEdi
             )}
           />
           <BodyField control={control} summary={summary} />
+          {summary?.hasScriptMismatch && (
+            <LanguageMismatchNotice control={control} onPressLanguage={openLanguageSheet} />
+          )}
           {entry && <ReadinessResetNote control={control} entry={entry} />}
         </Stack>
         <Stack gap="lg" style={isTwoPane && { width: sidePaneWidth }}>
@@ -86,10 +93,15 @@ export function TextEditorScreen({ navigation, route }: RootScreenProps<'TextEdi
             speakingSeconds={summary?.speakingSeconds ?? 0}
             onPressDate={openDateSheet}
           />
-          <OptionRows control={control} onRemindersChange={setRemindersOn} />
+          <OptionRows
+            control={control}
+            onRemindersChange={setRemindersOn}
+            onPressLanguage={openLanguageSheet}
+          />
         </Stack>
       </Stack>
       <TalkDateSheet control={control} {...dateSheet} />
+      <LanguageSheet {...languageSheet} />
       <ConfirmDialog
         {...leaveConfirmation}
         title="Discard your changes?"

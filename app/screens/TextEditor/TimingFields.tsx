@@ -1,21 +1,24 @@
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { formatTalkAt } from '@/components/formatTalkAt';
 import {
+  FieldError,
   FieldFrame,
-  Icon,
+  InlineNote,
   Row,
-  size,
+  spacing,
   Stack,
   Text,
   TextField,
   Touchable,
   useLayout,
 } from '@/design-system';
+import { isTalkDone } from '@/domain/scheduling/countdown';
 import { formatDuration } from '@/domain/text/formatDuration';
 import { parseSlotInput } from '@/domain/text/parseSlotInput';
+import { useNow } from '@/hooks/useNow';
 
-import { formatTalkAt } from './formatTalkAt';
 import type { TextFormControl } from './useTextForm';
 
 const DATE_LABEL = 'When is your talk?';
@@ -26,9 +29,10 @@ interface TimingFieldsProps {
   onPressDate: () => void;
 }
 
-/** The talk date, the time slot, and a warning when the text does not fit the slot. */
+/** The talk date and the time slot. Their messages go below both, where they have room. */
 export function TimingFields({ control, speakingSeconds, onPressDate }: TimingFieldsProps) {
   const { hasLargeText } = useLayout();
+  const now = useNow();
   const talkAt = useWatch({ control, name: 'talkAt' });
   const {
     field: { ref, value, onChange, onBlur },
@@ -36,7 +40,7 @@ export function TimingFields({ control, speakingSeconds, onPressDate }: TimingFi
   } = useController({ control, name: 'slot' });
   const slot = parseSlotInput(value);
   const slotSeconds = slot.isValid ? slot.slotSeconds : null;
-  const dateText = talkAt ? formatTalkAt(talkAt) : 'Add a date';
+  const dateText = talkAt ? formatTalkAt(talkAt, now) : 'Add a date';
 
   return (
     <Stack gap="sm">
@@ -47,7 +51,9 @@ export function TimingFields({ control, speakingSeconds, onPressDate }: TimingFi
           style={hasLargeText ? styles.fullWidth : styles.date}
         >
           <FieldFrame label={DATE_LABEL} icon="calendar">
-            <Text color={talkAt ? 'primary' : 'secondary'}>{dateText}</Text>
+            <Text color={talkAt ? 'primary' : 'secondary'} style={styles.dateText}>
+              {dateText}
+            </Text>
           </FieldFrame>
         </Touchable>
         <Stack style={hasLargeText ? styles.fullWidth : styles.slot}>
@@ -66,7 +72,7 @@ export function TimingFields({ control, speakingSeconds, onPressDate }: TimingFi
             value={value}
             onChangeText={onChange}
             onBlur={onBlur}
-            error={fieldState.error?.message}
+            isInvalid={fieldState.invalid}
             // The number pads have no colon for "2:30". Android shows its default keyboard for this type.
             keyboardType="numbers-and-punctuation"
             autoCorrect={false}
@@ -74,22 +80,24 @@ export function TimingFields({ control, speakingSeconds, onPressDate }: TimingFi
           />
         </Stack>
       </Row>
+      {fieldState.error?.message !== undefined && <FieldError message={fieldState.error.message} />}
+      {isTalkDone(talkAt, now) && (
+        <InlineNote tone="info" message="That time has passed, so reviews and reminders are off." />
+      )}
       {slotSeconds !== null && speakingSeconds > slotSeconds && (
-        <Row gap="sm">
-          <Icon name="warning" size={size.iconSmall} color="warning" />
-          <Text variant="small" color="warning">
-            This runs about {formatDuration(speakingSeconds - slotSeconds)} over your{' '}
-            {formatDuration(slotSeconds)} slot.
-          </Text>
-        </Row>
+        <InlineNote
+          tone="warning"
+          message={`This runs about ${formatDuration(speakingSeconds - slotSeconds)} over your ${formatDuration(slotSeconds)} slot.`}
+        />
       )}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  date: { flex: 5 },
-  slot: { flex: 3 },
+  date: { flex: 1 },
+  dateText: { paddingVertical: spacing.xxs },
+  slot: { width: 112 },
   fullWidth: { width: '100%' },
   unit: { flexShrink: 0 },
 });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -59,6 +59,8 @@ export function useTextForm(text: TextRecord | undefined) {
   const [wasDateOffered, setWasDateOffered] = useState(text !== undefined);
   const [wereRemindersChosen, setWereRemindersChosen] = useState(false);
   const [savedTextId, setSavedTextId] = useState<string | null>(null);
+  // A ref, because a second tap can arrive before the render that disables its button.
+  const hasSaveStartedRef = useRef(false);
 
   const leaveConfirmation = useLeaveConfirmation(formState.isDirty && savedTextId === null);
 
@@ -68,6 +70,8 @@ export function useTextForm(text: TextRecord | undefined) {
   }, [navigation, savedTextId]);
 
   const saveText = async (input: TextInput) => {
+    if (hasSaveStartedRef.current) return;
+    hasSaveStartedRef.current = true;
     try {
       if (text) await library.getState().updateText(text.id, input);
       const { id } = text ?? (await library.getState().addText(input));
@@ -76,6 +80,7 @@ export function useTextForm(text: TextRecord | undefined) {
       }
       setSavedTextId(id);
     } catch (error) {
+      hasSaveStartedRef.current = false;
       if (error instanceof TextLimitError) navigation.navigate('Plans', { limit: 'texts' });
       else showErrorToast(SAVE_ERROR_MESSAGE);
     }
@@ -103,9 +108,8 @@ export function useTextForm(text: TextRecord | undefined) {
     if (remindersOn) void reminders.getState().requestPermission();
   };
 
-  const submitForm = handleSubmit((input) =>
-    wasDateOffered ? saveText(input) : openDateSheet(true),
-  );
+  const submitForm = () =>
+    void handleSubmit(wasDateOffered ? saveText : () => openDateSheet(true))();
 
   return {
     control,
@@ -114,6 +118,6 @@ export function useTextForm(text: TextRecord | undefined) {
     dateSheet: { ...dateSheet, onApply: applyTalkAt, onClose: closeDateSheet },
     openDateSheet: () => openDateSheet(false),
     setRemindersOn,
-    submitForm: () => void submitForm(),
+    submitForm,
   };
 }

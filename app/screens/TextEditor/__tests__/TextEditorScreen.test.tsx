@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addText } from '@dev/demo/arrangeLibrary';
 import { saveTranscript } from '@dev/demo/saveTranscript';
@@ -8,25 +8,13 @@ import {
   openScreen,
   pressButton,
   pressControl,
+  runAction,
   setSwitch,
   typeText,
 } from '@tests/support/interactions';
 import { renderApp } from '@tests/support/renderApp';
 
-async function openEmptyForm(clipboardText = '') {
-  const app = await renderApp({
-    overrides: { readClipboardText: () => Promise.resolve(clipboardText) },
-  });
-  await openScreen('TextEditor', undefined);
-  return app;
-}
-
-async function openFilledForm(clipboardText?: string) {
-  const app = await openEmptyForm(clipboardText);
-  await typeText('Title', 'Toast');
-  await typeText('Text', 'To the happy couple');
-  return app;
-}
+import { openEmptyForm, openFilledForm } from './openForm';
 
 async function openRecitedText() {
   const app = await renderApp({
@@ -73,7 +61,40 @@ describe('saving', () => {
     expect(getCurrentRouteName()).toBe('TextDetail');
   });
 
-  it('shows the error of an invalid field', async () => {
+  it('stores one text after a double tap', async () => {
+    const { readTexts } = await openFilledForm();
+    await pressButton('Save');
+    const button = screen.getByRole('button', { name: 'No date' });
+
+    await runAction(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    expect(await readTexts()).toHaveLength(1);
+  });
+
+  it('can be retried after a failed write', async () => {
+    const { keyValueStore, readTexts } = await openFilledForm();
+    keyValueStore.remainingWriteCount = 0;
+    await saveWithoutDate();
+    keyValueStore.remainingWriteCount = Infinity;
+
+    await pressButton('Save');
+
+    expect(await readTexts()).toHaveLength(1);
+  });
+
+  it('shows the error of an invalid time slot', async () => {
+    await openFilledForm();
+    await typeText('Time slot in minutes', 'ten');
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert', { name: /^Enter minutes/ })).toBeOnTheScreen();
+  });
+
+  it('shows the error of a missing title', async () => {
     await openEmptyForm();
 
     await pressButton('Save');
@@ -81,59 +102,22 @@ describe('saving', () => {
     expect(screen.getByRole('alert', { name: 'Give your talk a title.' })).toBeOnTheScreen();
   });
 
-  it('shows a message and keeps the input when the write fails', async () => {
+  it('shows a message when the write fails', async () => {
     const { keyValueStore } = await openFilledForm();
     keyValueStore.remainingWriteCount = 0;
 
     await saveWithoutDate();
 
     expect(screen.getByRole('alert', { name: /^Couldn't save/ })).toBeOnTheScreen();
+  });
+
+  it('keeps the input when the write fails', async () => {
+    const { keyValueStore } = await openFilledForm();
+    keyValueStore.remainingWriteCount = 0;
+
+    await saveWithoutDate();
+
     expect(screen.getByLabelText('Text')).toHaveDisplayValue('To the happy couple');
-  });
-});
-
-describe('the body', () => {
-  it('is filled from the clipboard', async () => {
-    await openEmptyForm('Good evening');
-
-    await pressButton('Paste');
-
-    expect(screen.getByLabelText('Text')).toHaveDisplayValue('Good evening');
-  });
-
-  it('keeps its content when the clipboard is pasted', async () => {
-    await openFilledForm('Cheers');
-
-    await pressButton('Paste');
-
-    expect(screen.getByLabelText('Text')).toHaveDisplayValue('To the happy couple\n\nCheers');
-  });
-
-  it('is summarized without its annotations', async () => {
-    await openEmptyForm();
-
-    await typeText('Text', `[Slide 1] ${'word '.repeat(130)}`);
-
-    expect(
-      screen.getByText("130 words · about 1:00 · 1 cue in [brackets] isn't scored"),
-    ).toBeOnTheScreen();
-  });
-
-  it('shows the length error before Save is pressed', async () => {
-    await openEmptyForm();
-
-    await typeText('Text', 'a'.repeat(21_500));
-
-    expect(screen.getByRole('alert', { name: /^That's 1,500 over the limit/ })).toBeOnTheScreen();
-  });
-
-  it('gets a warning when it is longer than the slot', async () => {
-    await openEmptyForm();
-
-    await typeText('Text', 'word '.repeat(195));
-    await typeText('Time slot in minutes', '1');
-
-    expect(screen.getByText('This runs about 0:30 over your 1:00 slot.')).toBeOnTheScreen();
   });
 });
 
@@ -150,6 +134,20 @@ describe('the talk date', () => {
     await pressButton('Save date');
 
     expect(await readTexts()).toMatchObject([{ talkAt: { date: '2027-01-18', time: '09:30' } }]);
+  });
+
+  it('gets a note when its time has passed', async () => {
+    const { datePicker } = await openFilledForm();
+    datePicker.pickedValues.date = new Date(2027, 0, 8);
+    datePicker.pickedValues.time = new Date(2027, 0, 8, 9);
+
+    await pressButton(/^When is your talk/);
+    await pressButton(/^Date/);
+    await setSwitch('Add a time', true);
+    await pressButton(/^Time/);
+    await pressButton('Set date');
+
+    expect(screen.getByText(/^That time has passed/)).toBeOnTheScreen();
   });
 
   it('leaves reminders off after the user turned them off', async () => {
