@@ -26,6 +26,8 @@ export type LimitedAction =
   | { type: 'addSample' }
   | { type: 'recite'; params: RootStackParamList['Recite'] };
 
+export type LegalPage = 'terms' | 'privacy' | 'licences';
+
 export type RootStackParamList = {
   Welcome: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
@@ -35,7 +37,7 @@ export type RootStackParamList = {
   Practice: PassageParams & {
     /** Ranges of line indexes. When set, Practice shows only these weak lines. */
     weakLineRanges?: IndexRange[];
-    /** Omitted for the mode that the text was last practiced in. */
+    /** Overrides the default, which is usually the text's last mode. */
     initialMode?: HidingMode;
     startsWithTypedRecall?: boolean;
   };
@@ -51,7 +53,7 @@ export type RootStackParamList = {
   };
   Timer: { textId: string };
   Plans: { limit: 'texts' | 'recitations'; blockedAction?: LimitedAction } | undefined;
-  Legal: { page: 'terms' | 'privacy' };
+  Legal: { page: LegalPage };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

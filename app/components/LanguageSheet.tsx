@@ -1,8 +1,16 @@
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { BottomSheet, RadioRow, spacing, Text, TextField, useColors } from '@/design-system';
-import { LANGUAGES } from '@/domain/languages/languages';
+import {
+  BottomSheet,
+  FadingScrollView,
+  RadioRow,
+  spacing,
+  Text,
+  TextField,
+  useColors,
+} from '@/design-system';
+import { type Language, LANGUAGES } from '@/domain/languages/languages';
 import { resolveLocale } from '@/domain/languages/resolveLocale';
 import { searchLanguages } from '@/domain/languages/searchLanguages';
 import type { RecognizerAvailability } from '@/services/Recognizer';
@@ -18,6 +26,8 @@ const GROUPS: { availability: RecognizerAvailability; title: string }[] = [
 ];
 
 interface LanguageListProps {
+  /** Says what the choice applies to. */
+  description?: string;
   selectedLocale: string;
   onSelect: (locale: string) => void;
 }
@@ -28,33 +38,29 @@ interface LanguageSheetProps extends LanguageListProps {
 }
 
 /** Choosing a language calls `onSelect`, then `onClose`. */
-export function LanguageSheet({ isOpen, selectedLocale, onSelect, onClose }: LanguageSheetProps) {
+export function LanguageSheet({ isOpen, onSelect, onClose, ...listProps }: LanguageSheetProps) {
   const selectLocale = (locale: string) => {
     onSelect(locale);
     onClose();
   };
   return (
     <BottomSheet isOpen={isOpen} title="Language" isFullHeight onClose={onClose}>
-      <LanguageList selectedLocale={selectedLocale} onSelect={selectLocale} />
+      <LanguageList {...listProps} onSelect={selectLocale} />
     </BottomSheet>
   );
 }
 
-function LanguageList({ selectedLocale, onSelect }: LanguageListProps) {
+function LanguageList({ description, selectedLocale, onSelect }: LanguageListProps) {
   const colors = useColors();
   const [query, setQuery] = useState('');
   const availabilityByLocale = useAvailabilityByLocale();
   const listedLocale = resolveLocale(selectedLocale, LOCALES);
-  // The language that was selected on opening leads its group.
+  // Fixed on opening, so that the rows keep their order while the sheet fades out.
   const [leadingLocale] = useState(listedLocale);
-  const languages = searchLanguages(query).sort(
-    (first, second) =>
-      Number(second.locale === leadingLocale) - Number(first.locale === leadingLocale),
-  );
-  const groups = GROUPS.map(({ availability, title }) => ({
-    title,
-    members: languages.filter(({ locale }) => availabilityByLocale?.get(locale) === availability),
-  })).filter(({ members }) => members.length > 0);
+  const languages = searchLanguages(query);
+  const groups = availabilityByLocale
+    ? groupLanguages(languages, availabilityByLocale, leadingLocale)
+    : [];
 
   return (
     <>
@@ -68,7 +74,12 @@ function LanguageList({ selectedLocale, onSelect }: LanguageListProps) {
         value={query}
         onChangeText={setQuery}
       />
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
+      <FadingScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.list}>
+        {description !== undefined && query === '' && (
+          <Text variant="small" color="secondary">
+            {description}
+          </Text>
+        )}
         {!availabilityByLocale && (
           <ActivityIndicator aria-label="Checking languages" color={colors.text.secondary} />
         )}
@@ -93,9 +104,28 @@ function LanguageList({ selectedLocale, onSelect }: LanguageListProps) {
             ))}
           </View>
         ))}
-      </ScrollView>
+      </FadingScrollView>
     </>
   );
+}
+
+/** Groups by availability, with `leadingLocale` first in a group of its own. */
+function groupLanguages(
+  languages: readonly Language[],
+  availabilityByLocale: ReadonlyMap<string, RecognizerAvailability | undefined>,
+  leadingLocale: string | null,
+) {
+  const groups: { title: string; members: Language[] }[] = [];
+  for (const { availability, title } of GROUPS) {
+    const members = languages.filter(
+      ({ locale }) => availabilityByLocale.get(locale) === availability,
+    );
+    const leadingLanguage = members.find(({ locale }) => locale === leadingLocale);
+    if (leadingLanguage)
+      groups.unshift({ title: `Current · ${title}`, members: [leadingLanguage] });
+    groups.push({ title, members: members.filter((language) => language !== leadingLanguage) });
+  }
+  return groups.filter(({ members }) => members.length > 0);
 }
 
 /** Returns null until the device has answered, so that no row moves under a finger. */
@@ -108,4 +138,4 @@ function useAvailabilityByLocale() {
   return availabilities && new Map(LOCALES.map((locale, index) => [locale, availabilities[index]]));
 }
 
-const styles = StyleSheet.create({ list: { gap: spacing.xl, paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({ list: { gap: spacing.lg, paddingTop: spacing.xs } });

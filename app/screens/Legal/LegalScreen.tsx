@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { LEGAL_PAGE_TITLES } from '@/components/LegalLinks';
 import {
   Card,
   CompactHeader,
@@ -18,7 +19,8 @@ import { LEGAL_DOCUMENTS, type LegalSection } from './documents';
 const MAX_INTRODUCTION_WIDTH = 680;
 
 export function LegalScreen({ navigation, route }: RootScreenProps<'Legal'>) {
-  const { title, headline, summary, sections } = LEGAL_DOCUMENTS[route.params.page];
+  const title = LEGAL_PAGE_TITLES[route.params.page];
+  const { headline, summary, sections } = LEGAL_DOCUMENTS[route.params.page];
   const { isTablet } = useLayout();
   return (
     <ScreenScaffold header={<CompactHeader title={title} onBack={() => navigation.goBack()} />}>

@@ -1,7 +1,9 @@
 import type { IconName, TileColor } from '@/design-system';
 import { OFFLINE_TRUST_DAYS } from '@/domain/entitlement/isEntitlementPaid';
 import { FREE_RECITATION_LIMIT, FREE_TEXT_LIMIT } from '@/domain/entitlement/limits';
-import type { RootStackParamList } from '@/routes';
+import type { LegalPage } from '@/routes';
+
+import { CMU_NOTICE, SCOWL_NOTICE, WORDNET_NOTICE } from './licenceNotices';
 
 export interface LegalSection {
   icon: IconName;
@@ -11,14 +13,12 @@ export interface LegalSection {
 }
 
 interface LegalDocument {
-  title: string;
   headline: string;
   summary: string;
   sections: LegalSection[];
 }
 
 const PRIVACY: LegalDocument = {
-  title: 'Privacy',
   headline: 'Your voice never leaves this device.',
   summary:
     'Heartsay has no account, no ads, no analytics and no server. We never see what you write or hear what you say.',
@@ -63,7 +63,6 @@ const PRIVACY: LegalDocument = {
 };
 
 const TERMS: LegalDocument = {
-  title: 'Terms',
   headline: 'The terms, in plain words.',
   summary:
     "They apply when you use Heartsay, together with your app store's standard terms. They don't limit your rights as a consumer.",
@@ -107,7 +106,30 @@ const TERMS: LegalDocument = {
   ],
 };
 
-export const LEGAL_DOCUMENTS: Record<RootStackParamList['Legal']['page'], LegalDocument> = {
+const LICENCES: LegalDocument = {
+  headline: 'Made with open work.',
+  summary: 'Thank you to the people who share these letters, icons and word lists.',
+  sections: [
+    {
+      icon: 'textSize',
+      color: 'blue',
+      heading: 'Inter',
+      body: 'Copyright 2020 The Inter Project Authors. Licensed under the SIL Open Font License, Version 1.1.',
+    },
+    {
+      icon: 'sparkle',
+      color: 'purple',
+      heading: 'Fluent System Icons',
+      body: 'Copyright (c) 2020 Microsoft Corporation. Licensed under the MIT License.',
+    },
+    { icon: 'personVoice', color: 'red', heading: 'CMU Pronouncing Dictionary', body: CMU_NOTICE },
+    { icon: 'library', color: 'yellow', heading: 'WordNet', body: WORDNET_NOTICE },
+    { icon: 'book', color: 'green', heading: 'SCOWL', body: SCOWL_NOTICE },
+  ],
+};
+
+export const LEGAL_DOCUMENTS: Record<LegalPage, LegalDocument> = {
   privacy: PRIVACY,
   terms: TERMS,
+  licences: LICENCES,
 };

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
+import { LegalLinks } from '@/components/LegalLinks';
 import { PaidPlanCard } from '@/components/PaidPlanCard';
 import { Button, Stack, useLayout } from '@/design-system';
 import type { Entitlement } from '@/domain/records/entitlement';
 import type { CheckoutStatus } from '@/stores/checkoutStore';
 
 import { CheckoutNotice } from './CheckoutNotice';
-import { LegalLinks } from './LegalLinks';
 
 interface PaidSummaryProps {
   entitlement: Entitlement;
@@ -42,7 +42,7 @@ export function PaidSummary({
         {isRestoreOutcome && <CheckoutNotice status={status} />}
         <Stack>
           <Button label={continueLabel} onPress={onContinue} />
-          <LegalLinks />
+          <LegalLinks pages={['terms', 'privacy']} />
         </Stack>
       </Stack>
     </Stack>

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
+import { LegalLinks } from '@/components/LegalLinks';
 import { Button, NoticeCard, Stack, Text, typography, useLayout } from '@/design-system';
 import { getLanguageName } from '@/domain/languages/getLanguageName';
 
 import { CheckoutNotice } from './CheckoutNotice';
-import { LegalLinks } from './LegalLinks';
 import { OfferList } from './OfferList';
 import { describeOfferTerms } from './offerText';
 import type { Checkout } from './useCheckout';
@@ -58,7 +58,7 @@ export function PurchaseForm({ checkout, unscorableLocale }: PurchaseFormProps) 
           <Text variant="caption" color="secondary" align="center" style={styles.terms}>
             {selectedOffer && describeOfferTerms(selectedOffer)}
           </Text>
-          <LegalLinks />
+          <LegalLinks pages={['terms', 'privacy']} />
         </Stack>
       </Stack>
     </Stack>

@@ -1,5 +1,6 @@
 import { useRecognizerAvailability } from '@/hooks/useRecognizerAvailability';
 import type { LimitedAction } from '@/routes';
+import { supportsScoring } from '@/services/supportsScoring';
 import { useLibraryStore, useSettingsStore } from '@/stores/StoresContext';
 
 /**
@@ -12,5 +13,5 @@ export function useUnscorableLocale(blockedAction: LimitedAction | undefined): s
   );
   const defaultLocale = useSettingsStore((state) => state.settings.locale);
   const locale = textLocale ?? defaultLocale;
-  return useRecognizerAvailability(locale).availability === 'unavailable' ? locale : null;
+  return supportsScoring(useRecognizerAvailability(locale).availability) ? null : locale;
 }

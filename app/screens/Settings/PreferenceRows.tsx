@@ -58,6 +58,7 @@ export function PreferenceRows() {
       />
       <LanguageSheet
         isOpen={openSheet === 'language'}
+        description="The default for new texts. Each text keeps its own language."
         selectedLocale={locale}
         onSelect={(selectedLocale) => applyChanges({ locale: selectedLocale })}
         onClose={closeSheet}

@@ -1,11 +1,14 @@
 import { StyleSheet } from 'react-native';
 
+import { LegalLinks } from '@/components/LegalLinks';
 import {
   IconTile,
   LargeHeader,
   ListGroup,
   ListRow,
+  Row,
   ScreenScaffold,
+  spacing,
   Stack,
   Text,
   useLayout,
@@ -43,11 +46,18 @@ export function SettingsScreen() {
           </ListGroup>
         </Stack>
       </Stack>
-      <Text variant="caption" color="secondary" align="center">
-        Heartsay {appVersion}
-      </Text>
+      <Row justify="center" gap="sm" wraps style={styles.footer}>
+        <Text variant="caption" color="secondary" align="center">
+          Heartsay {appVersion}
+        </Text>
+        <LegalLinks pages={['terms', 'licences']} />
+      </Row>
     </ScreenScaffold>
   );
 }
 
-const styles = StyleSheet.create({ panes: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  panes: { flexDirection: 'row' },
+  // The links' touch targets already leave room above their text.
+  footer: { marginTop: -spacing.md },
+});

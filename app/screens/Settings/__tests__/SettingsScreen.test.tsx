@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@dev/createFakeServices';
 import { addText } from '@dev/demo/arrangeLibrary';
@@ -39,6 +39,23 @@ describe('preferences', () => {
     expect(screen.getByText('English (UK) · needs a download')).toBeOnTheScreen();
   });
 
+  it('lists the selected language first even when it is unavailable', async () => {
+    const { recognizer } = await openSettings();
+    recognizer.availabilityByLocale.set('en-US', 'unavailable');
+
+    await pressButton(/^Recognition language/);
+
+    expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('English (US)');
+  });
+
+  it('says that the language is the default for new texts', async () => {
+    await openSettings();
+
+    await pressButton(/^Recognition language/);
+
+    expect(screen.getByText(/^The default for new texts/)).toBeOnTheScreen();
+  });
+
   it('applies the dark theme on a light system', async () => {
     await openSettings();
 
@@ -56,6 +73,17 @@ describe('preferences', () => {
 
     expect((await readStores()).settings.getState().settings.reminderHour).toBe(7);
   });
+});
+
+it.each([
+  /Copyright \(C\) 1993-2015 Carnegie Mellon University/,
+  /Copyright 2000-2016 by Kevin Atkinson/,
+])('links to the licence notice %s', async (expectedNotice) => {
+  await openSettings();
+
+  await pressControl('link', 'Licences');
+
+  expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
 });
 
 describe('the notification notice', () => {
@@ -118,6 +146,14 @@ describe('export', () => {
     await pressButton('Share backup');
 
     expect(backupFiles.sharedFiles[0]?.content).toContain('"heardWords":["one","two"]');
+  });
+
+  it('toggles the switch from a tap on its label', async () => {
+    await openExportSheet();
+
+    await runAction(() => fireEvent.press(screen.getByText('Include heard words')));
+
+    expect(screen.getByRole('switch', { name: 'Include heard words' })).toBeChecked();
   });
 
   it('shows a message when the file cannot be written', async () => {

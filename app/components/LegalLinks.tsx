@@ -1,18 +1,19 @@
 import { StyleSheet } from 'react-native';
 
 import { Row, size, spacing, Text, Touchable } from '@/design-system';
-import { useRootNavigation } from '@/routes';
+import { type LegalPage, useRootNavigation } from '@/routes';
 
-const LINKS = [
-  { label: 'Terms', page: 'terms' },
-  { label: 'Privacy', page: 'privacy' },
-] as const;
+export const LEGAL_PAGE_TITLES: Record<LegalPage, string> = {
+  terms: 'Terms',
+  privacy: 'Privacy',
+  licences: 'Licences',
+};
 
-export function LegalLinks() {
+export function LegalLinks({ pages }: { pages: readonly LegalPage[] }) {
   const navigation = useRootNavigation();
   return (
     <Row justify="center">
-      {LINKS.map(({ label, page }) => (
+      {pages.map((page) => (
         <Touchable
           key={page}
           role="link"
@@ -20,7 +21,7 @@ export function LegalLinks() {
           onPress={() => navigation.navigate('Legal', { page })}
         >
           <Text variant="caption" color="secondary" style={styles.label}>
-            {label}
+            {LEGAL_PAGE_TITLES[page]}
           </Text>
         </Touchable>
       ))}
