@@ -20,9 +20,11 @@ export function useStartStudyStep() {
       startLimitedAction({ type: 'recite', params: { textId, sectionRange } });
     } else if (step.tool === 'timer') {
       navigation.navigate('Timer', { textId });
+    } else if (step.tool === 'typedRecall') {
+      navigation.navigate('Practice', { textId, sectionRange, startsWithTypedRecall: true });
     } else {
-      const startsWithTypedRecall = step.tool === 'typedRecall';
-      navigation.navigate('Practice', { textId, sectionRange, startsWithTypedRecall });
+      const initialMode = step.kind === 'learn' ? 'progressive' : undefined;
+      navigation.navigate('Practice', { textId, sectionRange, initialMode });
     }
   };
 }

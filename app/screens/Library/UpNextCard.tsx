@@ -9,7 +9,7 @@ import {
   spacing,
   Stack,
   Text,
-  Touchable,
+  TouchArea,
   useColors,
   useLayout,
 } from '@/design-system';
@@ -49,9 +49,8 @@ function StepCard({ text, step }: { text: TextRecord; step: StudyStep }) {
     />
   );
 
-  // The whole card takes a tap. A screen reader gets its text and its button instead.
   return (
-    <Touchable role="none" accessible={false} focusable={false} onPress={startStep}>
+    <TouchArea onPress={startStep}>
       <Card surface="primary">
         <Row gap={isTwoPane ? 'lg' : 'sm'}>
           {isTwoPane && logo}
@@ -62,7 +61,7 @@ function StepCard({ text, step }: { text: TextRecord; step: StudyStep }) {
             <Text role="heading" variant="cardTitle">
               {title}
             </Text>
-            <Text variant="small" color="secondary" align="left" numberOfLines={2}>
+            <Text variant="small" color="secondary" numberOfLines={2}>
               {text.title}
             </Text>
             {!isTwoPane && startButton}
@@ -70,7 +69,7 @@ function StepCard({ text, step }: { text: TextRecord; step: StudyStep }) {
           {isTwoPane ? startButton : logo}
         </Row>
       </Card>
-    </Touchable>
+    </TouchArea>
   );
 }
 

@@ -37,14 +37,14 @@ jest.mock('@/stores/getParsedText', () => {
 const YESTERDAY_RUN = { ...PERFECT_RUN, startedAt: new Date(2027, 0, 7, 10) };
 
 describe('step', () => {
-  it('starts the first step in one tap', async () => {
+  it('opens a Learn step in progressive mode in one tap', async () => {
     const { textId } = await renderAppWithText({ text: { body: TWO_SECTION_BODY } });
 
     await pressButton('Start: Learn section 1, Counting');
 
     expect(getCurrentRoute()).toEqual({
       name: 'Practice',
-      params: { textId, sectionRange: { start: 0, end: 1 }, startsWithTypedRecall: false },
+      params: { textId, sectionRange: { start: 0, end: 1 }, initialMode: 'progressive' },
     });
   });
 
