@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 
-import { type FillColor, ProgressRing, Text } from '@/design-system';
+import { type FillColor, ProgressRing, Text, useLayout } from '@/design-system';
 
 const MIN_SUCCESS_PCT = 90;
 
 const RING_SIZES = {
   small: { diameter: 60, strokeWidth: 6, textVariant: 'label' },
+  medium: { diameter: 72, strokeWidth: 6, textVariant: 'section' },
   large: { diameter: 100, strokeWidth: 10, textVariant: 'cardTitle' },
 } as const;
 
@@ -19,7 +20,7 @@ interface ScoreRingProps {
   /** What the percentage measures, for a screen reader: "Readiness", "Score". */
   label: string;
   /** `small` fits a list card, and `large` a summary card. */
-  size: keyof typeof RING_SIZES;
+  size: 'small' | 'large';
   /** Shown under the percentage. */
   caption?: string;
   /** Drawn instead of `valuePct` during a count-up. The colour and the label keep `valuePct`. */
@@ -33,7 +34,9 @@ export function ScoreRing({
   caption,
   displayedPct = valuePct,
 }: ScoreRingProps) {
-  const { textVariant, ...dimensions } = RING_SIZES[size];
+  const { hasLargeText } = useLayout();
+  const ringSize = size === 'small' && hasLargeText ? 'medium' : size;
+  const { textVariant, ...dimensions } = RING_SIZES[ringSize];
   return (
     <View
       accessible

@@ -12,6 +12,7 @@ import {
   type TextColor,
   Touchable,
   useColors,
+  useLayout,
 } from '@/design-system';
 import { getSectionLevels, type MasteryLevel } from '@/domain/mastery/masteryLevels';
 import type { Mastery } from '@/domain/records/mastery';
@@ -74,8 +75,14 @@ interface SectionRowProps {
 
 function SectionRow({ section, sectionNumber, level, isSelected, onPress }: SectionRowProps) {
   const colors = useColors();
+  const { hasLargeText } = useLayout();
   const { label, color } = LEVEL_LABELS[level];
   const wordCountLabel = formatCount(getRangeLength(section.wordRange), 'word');
+  const levelLabel = (
+    <Text variant="label" color={color}>
+      {label}
+    </Text>
+  );
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
@@ -95,16 +102,15 @@ function SectionRow({ section, sectionNumber, level, isSelected, onPress }: Sect
         </Text>
       </View>
       <Stack flex={1}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={hasLargeText ? 2 : 1}>
           {section.title}
         </Text>
         <Text variant="caption" color="secondary">
           {wordCountLabel}
         </Text>
+        {hasLargeText && levelLabel}
       </Stack>
-      <Text variant="label" color={color}>
-        {label}
-      </Text>
+      {!hasLargeText && levelLabel}
       {isSelected === undefined && <Icon name="chevronRight" color="secondary" />}
       {isSelected && <Icon name="checkmark" />}
     </Touchable>

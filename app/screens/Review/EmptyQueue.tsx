@@ -8,10 +8,10 @@ const LOGO_SIZE = 104;
 const SHORT_WINDOW_LOGO_SIZE = 56;
 
 export function EmptyQueue({ hasTexts }: { hasTexts: boolean }) {
-  const { isShort, isTwoPane } = useLayout();
+  const { isShort, isTwoPane, hasLargeText } = useLayout();
   const startLimitedAction = useStartLimitedAction();
   return (
-    <View style={[styles.frame, !isTwoPane && styles.phoneFrame]}>
+    <View style={[styles.frame, !isTwoPane && !hasLargeText && styles.phoneFrame]}>
       <CenteredMessage
         illustration={
           <HeartLogo

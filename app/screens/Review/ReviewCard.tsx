@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, Stack, Text, Touchable, useLayout } from '@/design-system';
+import { Button, Card, Stack, Text, TouchArea, useLayout } from '@/design-system';
 import type { LibraryEntry } from '@/domain/library/LibraryEntry';
 import { formatCountdown, getCountdown } from '@/domain/scheduling/countdown';
 import { listWholeTextRecitations } from '@/domain/scheduling/wholeTextRuns';
@@ -33,15 +33,14 @@ export function ReviewCard({ entry, now, canRecite, isFirst }: ReviewCardProps) 
     else navigation.navigate('Practice', { textId });
   };
 
-  // The whole card takes a tap. A screen reader gets its text and its button instead.
   return (
-    <Touchable role="none" accessible={false} focusable={false} onPress={startReview}>
+    <TouchArea onPress={startReview}>
       <Card gap="md" style={isHorizontal && styles.horizontalCard}>
         <Stack gap="xxs" style={isHorizontal && styles.summary}>
           <Text variant="overline" color={talkAt ? 'accent' : 'secondary'}>
             {talkAt ? `Talk ${countdown}` : countdown}
           </Text>
-          <Text role="heading" variant="cardTitle" align="left" numberOfLines={2}>
+          <Text role="heading" variant="cardTitle" numberOfLines={2}>
             {title}
           </Text>
           <Text variant="small" color="secondary">
@@ -57,7 +56,7 @@ export function ReviewCard({ entry, now, canRecite, isFirst }: ReviewCardProps) 
           onPress={startReview}
         />
       </Card>
-    </Touchable>
+    </TouchArea>
   );
 }
 

@@ -1,22 +1,32 @@
 import { StyleSheet, View } from 'react-native';
 
 import { HeartLogo } from '@/components/HeartLogo';
-import { Badge, radius, useColors } from '@/design-system';
+import { Badge, radius, useColors, useLayout } from '@/design-system';
 
 const LOGO_SHARE = 0.48;
 const MIN_SIZE_FOR_LARGE_BADGES = 280;
 
 export function WelcomeIllustration({ size }: { size: number }) {
   const haloColor = { backgroundColor: useColors().accentTint };
+  const { hasLargeText } = useLayout();
   const hasLargeBadges = size >= MIN_SIZE_FOR_LARGE_BADGES;
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
       <View style={[styles.halo, styles.outerHalo, haloColor]} />
       <View style={[styles.halo, styles.innerHalo, haloColor]} />
       <HeartLogo size={size * LOGO_SHARE} />
-      <Badge label="Wedding toasts" fill="lime" isLarge={hasLargeBadges} style={styles.toasts} />
-      <Badge label="Pitches" fill="purple" isLarge={hasLargeBadges} style={styles.pitches} />
-      <Badge label="Poems" fill="blue" isLarge={hasLargeBadges} style={styles.poems} />
+      {!hasLargeText && (
+        <>
+          <Badge
+            label="Wedding toasts"
+            fill="lime"
+            isLarge={hasLargeBadges}
+            style={styles.toasts}
+          />
+          <Badge label="Pitches" fill="purple" isLarge={hasLargeBadges} style={styles.pitches} />
+          <Badge label="Poems" fill="blue" isLarge={hasLargeBadges} style={styles.poems} />
+        </>
+      )}
     </View>
   );
 }

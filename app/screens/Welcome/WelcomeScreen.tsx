@@ -12,12 +12,12 @@ const MAX_ILLUSTRATION_SIZE = 560;
 
 export function WelcomeScreen() {
   const { openSample, openTextEditor } = useWelcomeActions();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { gutter, isShort } = useLayout();
   const isLandscape = width > height;
   const availableSize = isLandscape
     ? Math.min(width * 0.42, height * 0.8)
-    : Math.min(width - 2 * gutter, height - INTRODUCTION_HEIGHT);
+    : Math.min(width - 2 * gutter, height - INTRODUCTION_HEIGHT * fontScale);
   const illustrationSize = Math.min(
     Math.max(availableSize, MIN_ILLUSTRATION_SIZE),
     MAX_ILLUSTRATION_SIZE,
