@@ -7,9 +7,10 @@ import { randomUUID } from 'expo-crypto';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserBackupFiles } from './browserBackupFiles';
 import type { FakeServices } from '../createFakeServices';
-import './preview.css';
+import { addPreviewStyles } from './addPreviewStyles';
 
 export function createBrowserServices(fakes: FakeServices): Services {
+  addPreviewStyles();
   createDeviceAppLifecycle().subscribe((state) => fakes.appLifecycle.setState(state));
   return {
     ...fakes,

@@ -1,3 +1,4 @@
+const PREVIEW_CSS = `
 /* Removes the browser's own styling where a phone has none. */
 * {
   scrollbar-width: none;
@@ -21,4 +22,11 @@ div:has(> input[role='switch']) > div:nth-child(2) {
 div[aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
+}
+`;
+
+export function addPreviewStyles(): void {
+  const styleElement = document.createElement('style');
+  styleElement.textContent = PREVIEW_CSS;
+  document.head.append(styleElement);
 }
