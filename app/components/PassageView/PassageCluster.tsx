@@ -43,6 +43,14 @@ export const PassageCluster = memo(function PassageCluster({
   const { prefix, token, suffix, hasTrailingSpace } = cluster;
   const endSide = direction === 'rtl' ? 'Left' : 'Right';
   const trailingSpace = { [`${precedesHighlight ? 'padding' : 'margin'}${endSide}`]: spaceWidth };
+  const clusterProps = {
+    ref,
+    style: [
+      styles.cluster,
+      hasTrailingSpace && trailingSpace,
+      appearance === 'highlighted' && { backgroundColor: colors.accentTint },
+    ],
+  };
 
   const renderPunctuation = (punctuation: string) =>
     punctuation !== '' && (
@@ -55,40 +63,44 @@ export const PassageCluster = memo(function PassageCluster({
       </Text>
     );
 
+  const renderWord = (frameProps?: typeof clusterProps) =>
+    token?.wordIndex != null && (
+      <PassageWord
+        {...frameProps}
+        text={token.text}
+        wordIndex={token.wordIndex}
+        appearance={appearance}
+        heard={heard}
+        isOutlined={isOutlined}
+        textStyle={textStyle}
+        onPress={actionLabel === undefined ? undefined : onPressWord}
+      />
+    );
+
+  // Most words have no punctuation, and a wrapper for each would add a third to the view count.
+  const isBareWord = token?.kind === 'word' && prefix === '' && suffix === '';
+
   return (
     <>
       {extrasBefore !== undefined && <ExtraWords words={extrasBefore} />}
-      <View
-        ref={ref}
-        style={[
-          styles.cluster,
-          hasTrailingSpace && trailingSpace,
-          appearance === 'highlighted' && { backgroundColor: colors.accentTint },
-        ]}
-      >
-        {renderPunctuation(prefix)}
-        {token?.kind === 'annotation' && (
-          <Text
-            variant="passage"
-            color="secondary"
-            style={[textStyle, { fontSize: textStyle.fontSize * ANNOTATION_SIZE_FACTOR }]}
-          >
-            {token.text}
-          </Text>
-        )}
-        {token && token.wordIndex !== null && (
-          <PassageWord
-            text={token.text}
-            wordIndex={token.wordIndex}
-            appearance={appearance}
-            heard={heard}
-            isOutlined={isOutlined}
-            textStyle={textStyle}
-            onPress={actionLabel === undefined ? undefined : onPressWord}
-          />
-        )}
-        {renderPunctuation(suffix)}
-      </View>
+      {isBareWord ? (
+        renderWord(clusterProps)
+      ) : (
+        <View {...clusterProps}>
+          {renderPunctuation(prefix)}
+          {token?.kind === 'annotation' && (
+            <Text
+              variant="passage"
+              color="secondary"
+              style={[textStyle, { fontSize: textStyle.fontSize * ANNOTATION_SIZE_FACTOR }]}
+            >
+              {token.text}
+            </Text>
+          )}
+          {renderWord()}
+          {renderPunctuation(suffix)}
+        </View>
+      )}
       {extrasAfter !== undefined && <ExtraWords words={extrasAfter} />}
     </>
   );

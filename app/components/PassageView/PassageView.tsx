@@ -12,6 +12,9 @@ import { type Block, createBlocks } from './createBlocks';
 import { usePassageTextStyle } from './usePassageTextStyle';
 import { useScrollToWord } from './useScrollToWord';
 
+/** Below FlashList's default, because one block beyond the viewport can hold hundreds of views. */
+const DRAW_DISTANCE = 120;
+
 interface PassageViewProps {
   parsedText: ParsedText;
   /** The ascending ranges to show; the default is the whole text. Memoize the array. */
@@ -87,6 +90,7 @@ export function PassageView({
         renderItem={renderBlock}
         // FlashList keeps the scroll position through a change of item heights only with keys.
         keyExtractor={(_block, index) => String(index)}
+        drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         onScrollBeginDrag={cancelRecheck}

@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { type Ref, useEffect, useState } from 'react';
+import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
@@ -30,6 +30,8 @@ const TEXT_COLORS: Partial<Record<WordAppearance, TextColor>> = {
 };
 
 interface PassageWordProps {
+  ref?: Ref<View>;
+  style?: StyleProp<ViewStyle>;
   text: string;
   wordIndex: number;
   appearance: WordAppearance;
@@ -41,6 +43,8 @@ interface PassageWordProps {
 
 /** The whole word is always laid out, and a mask is drawn over it, so a reveal moves nothing. */
 export function PassageWord({
+  ref,
+  style,
   text,
   wordIndex,
   appearance,
@@ -74,9 +78,7 @@ export function PassageWord({
           <Text variant="passage" style={[textStyle, styles.firstLetter]}>
             {getFirstLetterHint(text)}
           </Text>
-          <View style={styles.remainder}>
-            <View style={[styles.bar, barColor]} />
-          </View>
+          <View style={[styles.remainder, barColor]} />
         </View>
       )}
       {wasMasked && (appearance === 'revealed' || appearance === 'missed') && <FadingBar />}
@@ -101,19 +103,20 @@ export function PassageWord({
   const testID = `word-${wordIndex}`;
   if (!onPress) {
     return (
-      <View testID={testID} style={styles.word}>
+      <View ref={ref} testID={testID} style={[styles.word, style]}>
         {content}
       </View>
     );
   }
   return (
     <Pressable
+      ref={ref}
       testID={testID}
       accessible={false}
       focusable={false}
       hitSlop={spacing.xs}
       onPress={() => onPress(wordIndex)}
-      style={({ pressed }) => [styles.word, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.word, style, pressed && styles.pressed]}
     >
       {content}
     </Pressable>
@@ -154,6 +157,6 @@ const styles = StyleSheet.create({
   },
   firstLetterMask: { flexDirection: 'row', gap: 1 },
   firstLetter: { flexShrink: 0 },
-  remainder: { flex: 1 },
+  remainder: { flex: 1, alignSelf: 'center', height: '68%', borderRadius: radius.word },
   heard: { paddingHorizontal: spacing.xs },
 });
