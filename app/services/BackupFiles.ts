@@ -11,7 +11,7 @@ export interface SharedFile {
   content: string;
 }
 
-export interface PickedFile {
+interface PickedFile {
   sizeBytes: number;
   readText: () => Promise<string>;
 }

@@ -63,28 +63,26 @@ export const PassageCluster = memo(function PassageCluster({
       </Text>
     );
 
-  const renderWord = (frameProps?: typeof clusterProps) =>
-    token?.wordIndex != null && (
-      <PassageWord
-        {...frameProps}
-        text={token.text}
-        wordIndex={token.wordIndex}
-        appearance={appearance}
-        heard={heard}
-        isOutlined={isOutlined}
-        textStyle={textStyle}
-        onPress={actionLabel === undefined ? undefined : onPressWord}
-      />
-    );
-
   // Most words have no punctuation, and a wrapper for each would add a third to the view count.
   const isBareWord = token?.kind === 'word' && prefix === '' && suffix === '';
+  const word = token?.wordIndex != null && (
+    <PassageWord
+      {...(isBareWord && clusterProps)}
+      text={token.text}
+      wordIndex={token.wordIndex}
+      appearance={appearance}
+      heard={heard}
+      isOutlined={isOutlined}
+      textStyle={textStyle}
+      onPress={actionLabel === undefined ? undefined : onPressWord}
+    />
+  );
 
   return (
     <>
       {extrasBefore !== undefined && <ExtraWords words={extrasBefore} />}
       {isBareWord ? (
-        renderWord(clusterProps)
+        word
       ) : (
         <View {...clusterProps}>
           {renderPunctuation(prefix)}
@@ -97,7 +95,7 @@ export const PassageCluster = memo(function PassageCluster({
               {token.text}
             </Text>
           )}
-          {renderWord()}
+          {word}
           {renderPunctuation(suffix)}
         </View>
       )}
