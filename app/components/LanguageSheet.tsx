@@ -81,7 +81,11 @@ function LanguageList({ description, selectedLocale, onSelect }: LanguageListPro
           </Text>
         )}
         {!availabilityByLocale && (
-          <ActivityIndicator aria-label="Checking languages" color={colors.text.secondary} />
+          <ActivityIndicator
+            accessible
+            accessibilityLabel="Checking languages"
+            color={colors.text.secondary}
+          />
         )}
         {languages.length === 0 && (
           <Text color="secondary" align="center">

@@ -99,7 +99,10 @@ export function SwitchRow({ title, subtitle, value, onValueChange }: SwitchRowPr
       {/* The iOS Switch sets alignSelf to flex-start, so a wrapper centres it. */}
       <View>
         <Switch
-          aria-label={title}
+          // Switch passes aria-* props to its native view untranslated, which ignores them.
+          accessible
+          accessibilityLabel={title}
+          accessibilityState={{ checked: value }}
           value={value}
           onValueChange={onValueChange}
           trackColor={{ true: colors.fill.primary, false: colors.switchTrack }}

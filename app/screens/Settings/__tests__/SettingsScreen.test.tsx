@@ -148,6 +148,12 @@ describe('export', () => {
     expect(backupFiles.sharedFiles[0]?.content).toContain('"heardWords":["one","two"]');
   });
 
+  it('names the switch with accessibilityLabel, which its native view reads', async () => {
+    await openExportSheet();
+
+    expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Include heard words');
+  });
+
   it('toggles the switch from a tap on its label', async () => {
     await openExportSheet();
 
