@@ -89,7 +89,7 @@ function SectionRow({ section, sectionNumber, level, isSelected, onPress }: Sect
       aria-checked={isSelected}
       aria-label={`Section ${sectionNumber}, ${section.title}, ${wordCountLabel}, ${label}`}
       onPress={onPress}
-      style={styles.row}
+      style={[styles.row, hasLargeText && styles.largeTextRow]}
     >
       <View
         style={[
@@ -125,6 +125,7 @@ const styles = StyleSheet.create({
     minHeight: size.control,
     paddingVertical: spacing.xs,
   },
+  largeTextRow: { paddingVertical: spacing.md },
   number: {
     minWidth: spacing.xxl,
     minHeight: spacing.xxl,

@@ -31,6 +31,6 @@ export { useScreenInsets } from './hooks/useScreenInsets';
 export type { FillColor, TextColor, TileColor } from './theme/ColorRoles';
 export { ThemeProvider, useColors, useSchemeName } from './theme/ThemeContext';
 export type { IconName } from './tokens/icons';
-export { durationMs, easeOut } from './tokens/motion';
+export { durationMs } from './tokens/motion';
 export { opacity, radius, size, spacing } from './tokens/scale';
 export { fontAssets, typography } from './tokens/typography';

@@ -17,7 +17,6 @@ interface LabeledSliderProps {
   /** Puts the two labels beside the track instead of above it. */
   isInline?: boolean;
   onValueChange: (value: number) => void;
-  onSlidingComplete?: (value: number) => void;
 }
 
 export function LabeledSlider({ label, valueLabel, isInline, ...props }: LabeledSliderProps) {

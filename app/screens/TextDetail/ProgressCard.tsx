@@ -92,7 +92,7 @@ export function ProgressCard({
 }
 
 const styles = StyleSheet.create({
-  // The last row is as high as a touch target, which stands in for the bottom padding.
+  // The last row is as high as a touch target, which replaces the bottom padding.
   sideBySideCard: { paddingBottom: 0, paddingLeft: spacing.lg - spacing.xxs },
   ringColumn: { paddingBottom: spacing.lg },
   linkRow: { flexDirection: 'row', alignItems: 'center', minHeight: size.touchTarget },

@@ -109,7 +109,7 @@ export function useTextForm(text: TextRecord | undefined) {
   };
 
   const submitForm = () =>
-    void handleSubmit(wasDateOffered ? saveText : () => openDateSheet(true))();
+    void handleSubmit((input) => (wasDateOffered ? saveText(input) : openDateSheet(true)))();
 
   return {
     control,

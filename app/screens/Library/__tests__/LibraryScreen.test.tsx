@@ -157,13 +157,27 @@ describe('free limits', () => {
     expect(screen.queryByText(/^Texts|^Free recitations/)).not.toBeOnTheScreen();
   });
 
-  it('counts and lists all seven texts after a lapse', async () => {
+  it('counts all seven texts after a lapse', async () => {
     const { billing } = await renderApp({ arrange: arrangePaidLibrary });
 
     await runAction(() => billing.setOwnedPlans([]));
 
     expect(screen.getByText('Texts 7/5')).toBeOnTheScreen();
+  });
+
+  it('explains the text count after a lapse', async () => {
+    const { billing } = await renderApp({ arrange: arrangePaidLibrary });
+
+    await runAction(() => billing.setOwnedPlans([]));
+
     expect(screen.getByText(/^All your texts stay yours/)).toBeOnTheScreen();
+  });
+
+  it('lists all seven texts after a lapse', async () => {
+    const { billing } = await renderApp({ arrange: arrangePaidLibrary });
+
+    await runAction(() => billing.setOwnedPlans([]));
+
     expect(listButtonNames(/solid$/)).toHaveLength(7);
   });
 });

@@ -124,7 +124,18 @@ describe('cost', () => {
     );
   }
 
-  it('plans one text and parses under 20 when launching with 100', async () => {
+  it('plans one text when launching with 100', async () => {
+    await renderApp({
+      arrange: async (stores, fakes) => {
+        await addTexts(stores, fakes, 100);
+        jest.clearAllMocks();
+      },
+    });
+
+    expect(listTodaySteps).toHaveBeenCalledTimes(1);
+  });
+
+  it('parses under 20 texts when launching with 100', async () => {
     await renderApp({
       arrange: async (stores, fakes) => {
         await addTexts(stores, fakes, 100);
@@ -133,7 +144,6 @@ describe('cost', () => {
     });
 
     const parsedBodies = new Set(jest.mocked(getParsedText).mock.calls.map(([{ body }]) => body));
-    expect(listTodaySteps).toHaveBeenCalledTimes(1);
     expect(parsedBodies.size).toBeLessThan(20);
   });
 

@@ -140,19 +140,31 @@ it('keeps the selected tab after rotation', async () => {
 describe('after the talk', () => {
   const doneTalk = { text: { talkAt: { date: '2027-01-07', time: null } } };
 
-  it('shows "Done" and no next review', async () => {
+  it('shows "Done" with the date', async () => {
     await openTextDetail(doneTalk);
 
     expect(screen.getByText('Done · Thu 7 Jan')).toBeOnTheScreen();
+  });
+
+  it('has no next review', async () => {
+    await openTextDetail(doneTalk);
+
     expect(screen.getByText('Next review: None')).toBeOnTheScreen();
   });
 
-  it('clears the date and resumes reviews on "Keep it fresh"', async () => {
+  it('clears the date on "Keep it fresh"', async () => {
     const { readTexts } = await openTextDetail(doneTalk);
 
     await pressButton('Keep it fresh');
 
     expect(await readTexts()).toMatchObject([{ talkAt: null }]);
+  });
+
+  it('resumes reviews on "Keep it fresh"', async () => {
+    await openTextDetail(doneTalk);
+
+    await pressButton('Keep it fresh');
+
     expect(screen.getByText('Next review: Today')).toBeOnTheScreen();
   });
 });
@@ -178,7 +190,7 @@ describe('deletion', () => {
     expect(getCurrentRouteName()).toBe('Library');
   });
 
-  it('shows a message and stays open when the write fails', async () => {
+  it('shows a message when the write fails', async () => {
     const { keyValueStore } = await openTextDetail();
     keyValueStore.remainingWriteCount = 0;
     await pressButton('Delete text');
@@ -186,6 +198,15 @@ describe('deletion', () => {
     await pressButton('Delete');
 
     expect(screen.getByRole('alert', { name: /^Couldn't delete/ })).toBeOnTheScreen();
+  });
+
+  it('stays on Text Detail when the write fails', async () => {
+    const { keyValueStore } = await openTextDetail();
+    keyValueStore.remainingWriteCount = 0;
+    await pressButton('Delete text');
+
+    await pressButton('Delete');
+
     expect(getCurrentRouteName()).toBe('TextDetail');
   });
 
