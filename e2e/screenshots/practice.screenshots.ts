@@ -35,7 +35,8 @@ test('practice-blanks-answered', async ({ app }) => {
   await openPractice(app);
   await app.pressControl('radio', 'Fill in the blanks');
   const choices = app.page.getByRole('group', { name: 'Choices' }).getByRole('button');
-  for (const choiceIndex of [0, 1, 2, 3]) await choices.nth(choiceIndex).click();
+  // Without the delay, consecutive clicks count as a double tap.
+  for (const choiceIndex of [0, 1, 2, 3]) await choices.nth(choiceIndex).click({ delay: 300 });
   await captureState(app, 'practice-blanks-answered');
 });
 

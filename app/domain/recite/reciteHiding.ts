@@ -1,5 +1,5 @@
 import { createMask } from '../hiding/createMask';
-import { MIN_DENSITY_PCT } from '../hiding/density';
+import { MIN_DENSITY_PCT, PROGRESSIVE_ROUND_COUNT } from '../hiding/density';
 import type { LibraryEntry } from '../library/LibraryEntry';
 import type { ReciteMode } from '../records/recitation';
 import type { Passage } from '../scoring/createTextLattice';
@@ -7,7 +7,7 @@ import { listIndexes } from '../text/ranges';
 
 const DEFAULT_DENSITY_PCT = 50;
 
-/** At the minimum density, this seed hides only words that the sample has already shown. */
+/** In round 1 at the minimum density, this seed hides only words that the sample repeats. */
 export const SAMPLE_SEED = 10_677;
 
 export interface ReciteHiding {
@@ -27,7 +27,8 @@ export function getDefaultHiding({
   return {
     mode: recitations.at(-1)?.mode ?? text.lastHidingMode ?? firstMode,
     densityPct: text.isSample ? MIN_DENSITY_PCT : DEFAULT_DENSITY_PCT,
-    round: 1,
+    // A run's level is not stored, and at the first level a run would be mostly reading.
+    round: text.isSample ? 1 : PROGRESSIVE_ROUND_COUNT,
   };
 }
 

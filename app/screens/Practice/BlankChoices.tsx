@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { radius, Row, size, spacing, Text, Touchable, useColors } from '@/design-system';
+import { radius, Row, size, spacing, Text, Touchable, useColors, useLayout } from '@/design-system';
 import { createChoices } from '@/domain/hiding/createChoices';
 import type { MaskOptions } from '@/domain/hiding/createMask';
 
@@ -16,6 +16,7 @@ interface BlankChoicesProps {
 
 export function BlankChoices({ options, wordIndex, onAnswer }: BlankChoicesProps) {
   const { background, border } = useColors().field;
+  const { hasLargeText } = useLayout();
   const isCompact = useIsPanelCompact();
   const answerBlank = useSingleTap(onAnswer);
   const { parsedText, locale } = options;
@@ -34,7 +35,11 @@ export function BlankChoices({ options, wordIndex, onAnswer }: BlankChoicesProps
           aria-label={text}
           accessibilityHint="Fills the next blank"
           onPress={() => answerBlank(wordIndex, isCorrect)}
-          style={[styles.choice, { backgroundColor: background, borderColor: border }]}
+          style={[
+            styles.choice,
+            hasLargeText ? styles.fitsWord : styles.halfWidth,
+            { backgroundColor: background, borderColor: border },
+          ]}
         >
           <Text variant="bodyStrong" align="center">
             {text}
@@ -48,11 +53,12 @@ export function BlankChoices({ options, wordIndex, onAnswer }: BlankChoicesProps
 const styles = StyleSheet.create({
   choice: {
     flexGrow: 1,
-    flexBasis: '40%',
     justifyContent: 'center',
     minHeight: size.touchTarget,
     paddingHorizontal: spacing.xs,
     borderWidth: 2,
     borderRadius: radius.field,
   },
+  halfWidth: { flexBasis: '40%' },
+  fitsWord: { minWidth: '40%', maxWidth: '100%' },
 });

@@ -23,14 +23,18 @@ export function PracticePanel({ practice, isKeyboardVisible, onRecite }: Practic
   const { round, currentWordIndex, isTypedRecallOn } = practice;
   // Above a phone's keyboard, the settings and actions give their height to the passage.
   const isCollapsed = isKeyboardVisible && !isTablet && currentWordIndex !== null;
-  // With large text the picker takes two rows, which would push the input under the keyboard.
-  const showsPicker = !(isCollapsed && hasLargeText);
   const Picker = isCompact || isCollapsed || hasLargeText ? CompactModePicker : ModePicker;
+  const settings = (
+    <>
+      <Picker selectedMode={round.options.mode} onSelect={practice.selectMode} />
+      {!isCollapsed && <ModeSetting practice={practice} />}
+    </>
+  );
 
+  // With large text the panel can scroll, so the answers come first and the settings last.
   return (
     <>
-      {showsPicker && <Picker selectedMode={round.options.mode} onSelect={practice.selectMode} />}
-      {!isCollapsed && <ModeSetting practice={practice} />}
+      {!hasLargeText && settings}
       {currentWordIndex !== null && isTypedRecallOn && (
         <Stack gap="sm">
           <AnswerFeedback round={round} prompt="Type each word’s first letter" />
@@ -59,6 +63,7 @@ export function PracticePanel({ practice, isKeyboardVisible, onRecite }: Practic
       )}
       {isRoundComplete(round) && <RoundSummary round={round} onRecite={onRecite} />}
       {!isCollapsed && <PracticeActions practice={practice} />}
+      {hasLargeText && !isCollapsed && settings}
     </>
   );
 }

@@ -1,8 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PassageView } from '@/components/PassageView/PassageView';
 import { VISIBLE_WORD, type WordDisplay } from '@/components/PassageView/WordDisplay';
-import { Button, Card, spacing, useLayout, useScreenInsets } from '@/design-system';
+import { Button, Card, InlineNote, spacing, useLayout, useScreenInsets } from '@/design-system';
 import { isRoundComplete } from '@/domain/practice/round';
 
 import { RoundSummary } from './RoundSummary';
@@ -35,14 +35,8 @@ interface PracticePassageProps {
 export function PracticePassage({ practice, onRecite }: PracticePassageProps) {
   const { isTwoPane } = useLayout();
   const insets = useScreenInsets();
-  const { round, previousRound } = practice;
+  const { round } = practice;
   const { parsedText, wordRanges } = round.options;
-  const previousSummary =
-    previousRound && !isRoundComplete(round) ? (
-      <Card style={styles.statusCard}>
-        <RoundSummary round={previousRound} onRecite={onRecite} />
-      </Card>
-    ) : undefined;
 
   return (
     <>
@@ -55,7 +49,7 @@ export function PracticePassage({ practice, onRecite }: PracticePassageProps) {
         getWordDisplay={(wordIndex) => getWordDisplay(practice, wordIndex)}
         onPressWord={practice.revealWord}
         outlinedWordIndex={practice.currentWordIndex}
-        header={previousSummary}
+        header={<PassageHeader practice={practice} onRecite={onRecite} />}
       />
       {practice.hasFailedSave && (
         <Card style={[styles.statusCard, isTwoPane && { marginBottom: insets.bottom }]}>
@@ -68,6 +62,28 @@ export function PracticePassage({ practice, onRecite }: PracticePassageProps) {
   );
 }
 
+/** The previous round's summary, or the instruction of a mode that has none in the panel. */
+function PassageHeader({ practice, onRecite }: PracticePassageProps) {
+  const { round, previousRound, isTypedRecallOn } = practice;
+  if (previousRound && !isRoundComplete(round)) {
+    return (
+      <Card style={styles.statusCard}>
+        <RoundSummary round={previousRound} onRecite={onRecite} />
+      </Card>
+    );
+  }
+
+  const { mode, round: roundNumber } = round.options;
+  const needsInstruction = (mode === 'randomWords' || mode === 'progressive') && !isTypedRecallOn;
+  if (!needsInstruction || roundNumber > 1) return null;
+  return (
+    <View style={styles.instruction}>
+      <InlineNote tone="info" message="Say it aloud. Stuck? Tap a gap." />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  instruction: { marginBottom: spacing.sm },
   statusCard: { marginBottom: spacing.md, paddingVertical: spacing.md },
 });

@@ -34,8 +34,9 @@ export function usePractice(text: TextRecord, params: PracticeParams) {
     const { sectionRange = null, weakLineRanges = [], startsWithTypedRecall = false } = params;
     const selection = { sectionRange, weakLineRanges };
     const isTypedRecallOn = startsWithTypedRecall && canTypeRecall;
-    // `firstLetter` hides every word, so a recall step can count as clean recall.
-    const defaultMode = isTypedRecallOn ? 'firstLetter' : (text.lastHidingMode ?? DEFAULT_MODE);
+    // A partial mask cannot give a clean recall, and can leave the missed word of a line visible.
+    const hidesEveryWord = isTypedRecallOn || weakLineRanges.length > 0;
+    const defaultMode = hidesEveryWord ? 'firstLetter' : (text.lastHidingMode ?? DEFAULT_MODE);
     return createPracticeStore({
       selection,
       isTypedRecallOn,

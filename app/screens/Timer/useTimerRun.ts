@@ -12,7 +12,6 @@ import { useLibraryStore } from '@/stores/StoresContext';
 
 import { getOvertimeSeconds, MIN_RUN_SECONDS, type TimerStatus } from './timerRules';
 
-
 interface Run extends Stopwatch {
   /** Every save of a run uses this id, so a later save replaces an earlier one. */
   id: string;

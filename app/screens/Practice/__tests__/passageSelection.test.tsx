@@ -65,6 +65,12 @@ describe('weak lines', () => {
     expect(getMaskedText()).toBe('A blank e blank h blank. C blank e blank h blank.');
   });
 
+  it('start with every word hidden, whatever the last mode', async () => {
+    await openPractice({ body: BODY, mode: 'randomWords', weakLineRanges });
+
+    expect(countHiddenWords()).toBe(6);
+  });
+
   it('each follow the end of their context line', async () => {
     await openWeakLines();
 

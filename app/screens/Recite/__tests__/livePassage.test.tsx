@@ -46,10 +46,19 @@ describe('modes', () => {
     expect(await readRecitations()).toMatchObject([{ mode }]);
   });
 
-  it('applies the level from the mode sheet to the passage', async () => {
+  it('starts progressive mode at the highest level', async () => {
     await openRecite();
     await pressButton(/^Hiding mode/);
+
     await pressControl('radio', /^Progressive/);
+    await pressButton('Done');
+
+    expect(screen.getByLabelText('blank blank blank blank')).toBeOnTheScreen();
+  });
+
+  it('applies the level from the mode sheet to the passage', async () => {
+    await openRecite({ params: { hiding: { ...ALL_HIDDEN.hiding, round: 1 } } });
+    await pressButton(/^Hiding mode/);
 
     await runAction(() =>
       fireEvent(screen.getByRole('slider', { name: 'Level' }), 'valueChange', 5),
