@@ -18,6 +18,13 @@ export interface ReciteHiding {
   round: number;
 }
 
+/** Hides every word, so that a run can count as a clean recall. */
+export const RECALL_HIDING: ReciteHiding = {
+  mode: 'firstLetter',
+  densityPct: DEFAULT_DENSITY_PCT,
+  round: PROGRESSIVE_ROUND_COUNT,
+};
+
 /** Prefers the mode of the latest recitation, then that of Practice. */
 export function getDefaultHiding({
   text,

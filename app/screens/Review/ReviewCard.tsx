@@ -7,6 +7,7 @@ import { listWholeTextRecitations } from '@/domain/scheduling/wholeTextRuns';
 import { useStartLimitedAction } from '@/hooks/useStartLimitedAction';
 import { useRootNavigation } from '@/routes';
 
+import { LearnFirstButton } from './LearnFirstButton';
 import { estimateReviewMinutes } from './estimateReviewMinutes';
 
 interface ReviewCardProps {
@@ -55,6 +56,7 @@ export function ReviewCard({ entry, now, canRecite, isFirst }: ReviewCardProps) 
           isCompact
           onPress={startReview}
         />
+        <LearnFirstButton entry={entry} now={now} />
       </Card>
     </TouchArea>
   );

@@ -66,6 +66,23 @@ describe('step', () => {
     expect(listButtonNames(/^Start: /)).toEqual(['Start: Learn the whole text, Toast']);
   });
 
+  it('opens a recall step on a paid plan with every word hidden', async () => {
+    await renderAppWithText({
+      arrange: (_stores, { billing }) => billing.setOwnedPlans([{ planId: 'lifetime' }]),
+      text: { body: TWO_SECTION_BODY },
+      runs: [
+        { ...YESTERDAY_RUN, transcript: 'red foxes run home', sectionRange: { start: 0, end: 1 } },
+      ],
+    });
+
+    await pressButton('Start: Recall section 1, Counting');
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'Recite',
+      params: { hiding: { mode: 'firstLetter' } },
+    });
+  });
+
   it('opens a whole-text run in Recite without a section range', async () => {
     const { textId } = await renderAppWithText({ runs: [YESTERDAY_RUN] });
 

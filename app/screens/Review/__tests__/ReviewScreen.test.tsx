@@ -39,6 +39,14 @@ describe('queue', () => {
     ]);
   });
 
+  it('offers the next Learn step of a text that is not learned yet', async () => {
+    await openReview();
+
+    await pressButton('Learn the whole text first, Counting');
+
+    expect(getCurrentRouteName()).toBe('Practice');
+  });
+
   it('leaves out a done talk', async () => {
     await openReview({ text: { talkAt: { date: '2027-01-07', time: null } } });
 

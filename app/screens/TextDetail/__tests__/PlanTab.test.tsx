@@ -41,7 +41,7 @@ it('says when every step is done', async () => {
   expect(screen.getByText('All done')).toBeOnTheScreen();
 });
 
-it('opens a weak-lines step with its line ranges', async () => {
+it('opens a weak-lines step in typed recall with its line ranges', async () => {
   const { textId } = await openPlan({
     text: { body: TWO_SECTION_BODY },
     runs: [{ transcript: 'red foxes run home blue whales away', startedAt: YESTERDAY }],
@@ -51,7 +51,7 @@ it('opens a weak-lines step with its line ranges', async () => {
 
   expect(getCurrentRoute()).toEqual({
     name: 'Practice',
-    params: { textId, weakLineRanges: [{ start: 1, end: 2 }] },
+    params: { textId, weakLineRanges: [{ start: 1, end: 2 }], startsWithTypedRecall: true },
   });
 });
 
