@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { BottomSheet, Button, RadioRow, useLayout } from '@/design-system';
+import { BottomSheet, Button, IconButton, RadioRow, useLayout } from '@/design-system';
+import { normalizeSectionRange } from '@/domain/practice/passageSelection';
 import type { Mastery } from '@/domain/records/mastery';
-import { getRangeLength } from '@/domain/text/ranges';
 import type { IndexRange, ParsedText } from '@/domain/text/types';
 
 import { SectionRows } from './SectionList';
@@ -28,7 +28,7 @@ export function PassageOptions({
   label,
   onChange,
 }: PassageOptionsProps) {
-  const { isNarrow } = useLayout();
+  const { isNarrow, hasLargeText } = useLayout();
   const [isOpen, setIsOpen] = useState(false);
   // Undefined until the user changes the selection.
   const [draftRange, setDraftRange] = useState<IndexRange | null>();
@@ -41,22 +41,23 @@ export function PassageOptions({
   const applySelection = () => {
     setIsOpen(false);
     setDraftRange(undefined);
-    if (draftRange === undefined) return;
-    const coversAllSections =
-      draftRange !== null && getRangeLength(draftRange) === parsedText.sections.length;
-    onChange(coversAllSections ? null : draftRange);
+    if (draftRange !== undefined) onChange(normalizeSectionRange(parsedText, draftRange));
   };
 
   return (
     <>
-      <Button
-        label={buttonLabel}
-        aria-label={`Passage: ${buttonLabel}`}
-        variant="secondary"
-        isCompact
-        trailingIcon={isNarrow ? undefined : 'chevronDown'}
-        onPress={() => setIsOpen(true)}
-      />
+      {hasLargeText ? (
+        <IconButton icon="book" label={`Passage: ${buttonLabel}`} onPress={() => setIsOpen(true)} />
+      ) : (
+        <Button
+          label={buttonLabel}
+          aria-label={`Passage: ${buttonLabel}`}
+          variant="secondary"
+          isCompact
+          trailingIcon={isNarrow ? undefined : 'chevronDown'}
+          onPress={() => setIsOpen(true)}
+        />
+      )}
       <BottomSheet
         isOpen={isOpen}
         title="Passage"

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -20,6 +20,9 @@ import { getRangeLength } from '@/domain/text/ranges';
 import type { IndexRange, ParsedText, Section } from '@/domain/text/types';
 
 import { formatCount } from './formatCount';
+
+/** The rows of the first render. The others follow in the background, so a screen opens at once. */
+const INITIAL_ROW_COUNT = 8;
 
 const LEVEL_LABELS: Record<MasteryLevel, { label: string; color: TextColor }> = {
   new: { label: 'New', color: 'secondary' },
@@ -53,16 +56,19 @@ export function SectionRows({
   const levels = getSectionLevels(mastery, parsedText);
   const isSelected = (index: number) =>
     selectedRange != null && index >= selectedRange.start && index < selectedRange.end;
-  return parsedText.sections.map((section, index) => (
-    <SectionRow
-      key={index}
-      section={section}
-      sectionNumber={index + 1}
-      level={levels[index]?.level ?? 'new'}
-      isSelected={selectedRange === undefined ? undefined : isSelected(index)}
-      onPress={() => onPressSection(index)}
-    />
-  ));
+  const rowCount = useDeferredValue(parsedText.sections.length, INITIAL_ROW_COUNT);
+  return parsedText.sections
+    .slice(0, rowCount)
+    .map((section, index) => (
+      <SectionRow
+        key={index}
+        section={section}
+        sectionNumber={index + 1}
+        level={levels[index]?.level ?? 'new'}
+        isSelected={selectedRange === undefined ? undefined : isSelected(index)}
+        onPress={() => onPressSection(index)}
+      />
+    ));
 }
 
 interface SectionRowProps {

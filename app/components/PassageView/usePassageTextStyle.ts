@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { typography, useLayout } from '@/design-system';
+import { typography } from '@/design-system';
 import type { Settings } from '@/domain/records/settings';
 import { useSettingsStore } from '@/stores/StoresContext';
 
@@ -10,7 +11,9 @@ const SIZE_FACTORS: Record<Settings['passageTextSize'], number> = {
   large: 1.2,
   extraLarge: 1.45,
 };
-const TABLET_SIZE_FACTOR = 1.2;
+/** In a narrower window, the passage pane is about as wide as a phone. */
+const MIN_WIDE_WINDOW_WIDTH = 1000;
+const WIDE_WINDOW_SIZE_FACTOR = 1.15;
 
 export interface PassageTextStyle {
   fontSize: number;
@@ -19,8 +22,9 @@ export interface PassageTextStyle {
 
 export function usePassageTextStyle(): PassageTextStyle {
   const passageTextSize = useSettingsStore((state) => state.settings.passageTextSize);
-  const { isTablet } = useLayout();
-  const sizeFactor = SIZE_FACTORS[passageTextSize] * (isTablet ? TABLET_SIZE_FACTOR : 1);
+  const { width } = useWindowDimensions();
+  const sizeFactor =
+    SIZE_FACTORS[passageTextSize] * (width >= MIN_WIDE_WINDOW_WIDTH ? WIDE_WINDOW_SIZE_FACTOR : 1);
   return useMemo(
     () => ({
       fontSize: Math.round(typography.passage.fontSize * sizeFactor),

@@ -36,7 +36,11 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
     >
       {result === 'loading' && (
         <Stack flex={1} justify="center">
-          <ActivityIndicator aria-label="Loading the result" color={colors.text.secondary} />
+          <ActivityIndicator
+            accessible
+            accessibilityLabel="Loading the result"
+            color={colors.text.secondary}
+          />
         </Stack>
       )}
       {result === 'unreadable' && (

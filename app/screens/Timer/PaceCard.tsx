@@ -24,11 +24,7 @@ export function PaceCard({ parts, elapsedSeconds }: PaceCardProps) {
       <Text variant="overline" color="secondary">
         {elapsedSeconds < part.endSeconds ? 'To finish on time, be at' : 'Time to wrap up'}
       </Text>
-      <Text
-        variant={isNarrow || hasLargeText ? 'section' : 'cardTitle'}
-        align="left"
-        numberOfLines={1}
-      >
+      <Text variant={isNarrow || hasLargeText ? 'section' : 'cardTitle'} numberOfLines={1}>
         {partIndex + 1} · {part.title}
       </Text>
       <SegmentedBar segments={segments} />

@@ -35,7 +35,7 @@ export function PaceSchedule({ parts, elapsedSeconds }: PaceScheduleProps) {
         return (
           <Row key={partIndex} accessible gap="md">
             <Stack flex={1}>
-              <Text variant={variant} color={color} align="left" numberOfLines={1}>
+              <Text variant={variant} color={color} numberOfLines={1}>
                 {partIndex + 1}. {part.title}
               </Text>
             </Stack>
