@@ -5,6 +5,7 @@ import type { Passage } from './createTextLattice';
 import { findDisfluencies } from './findDisfluencies';
 import { matchJoinedDigits } from './matchJoinedDigits';
 import { preparePassage, restoreMatch, type PreparedTranscript } from './preparePassage';
+import { rejectNumerators } from './rejectNumerators';
 import { rejectOtherCurrencies } from './rejectOtherCurrencies';
 import { rejectPartialNumbers } from './rejectPartialNumbers';
 import { countTextWords, fillGaps, getWholeSpan } from './spans';
@@ -52,10 +53,8 @@ export function scoreRecitation({
   const whole = getWholeSpan(pair);
   const numberPhrases = findNumberPhrases(pair.heard);
 
-  const aligned = rejectOtherCurrencies(
-    pair,
-    rejectPartialNumbers(pair, alignment.matches, numberPhrases),
-  );
+  const wholeNumbers = rejectPartialNumbers(pair, alignment.matches, numberPhrases);
+  const aligned = rejectOtherCurrencies(pair, rejectNumerators(pair, wholeNumbers));
   const withDigits = fillGaps(whole, aligned, (gap) => matchJoinedDigits(pair, gap));
   const { matches, notReachedIndex } = trimNotReached(pair, withDigits);
   const ops = buildOps({

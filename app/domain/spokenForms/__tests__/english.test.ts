@@ -11,6 +11,7 @@ const NUMBERS = [
   ['2.5 million', 'two and a half million'],
   ['21st', 'twenty-first'],
   ['1½', 'one and a half'],
+  ['1 1/2', 'one and one half'],
   ['1/10th', 'one tenth'],
   ["the '90s", 'the nineties'],
   ['Henry VIII', 'Henry the eighth'],

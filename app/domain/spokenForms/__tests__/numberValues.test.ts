@@ -24,6 +24,8 @@ it.each([
   ['en-US', '5%', '5'],
   ['en-US', '$2.50', '€2.50'],
   ['en-US', '$5M', 'five million euros'],
+  ['en-US', '1 1/2', 'one half'],
+  ['en-US', '1 ¼', 'one quarter'],
   ['en-US', 'CHF 5 million', '$5 million'],
   ['fr-FR', '5 M€', '5 M$'],
   ['fr-FR', '5 M$', 'cinq millions d’euros'],
