@@ -40,7 +40,7 @@ export function ScoreChart({ entry, now, onOpenRun }: ScoreChartProps) {
           </Touchable>
         ))}
         {Array.from({ length: CHART_RUN_COUNT - runs.length }, (_, index) => (
-          <EmptyColumn key={index} columnIndex={runs.length + index} />
+          <EmptyColumn key={index} />
         ))}
       </Row>
     </Stack>
@@ -68,13 +68,12 @@ function ScoreBar({ run, isLatest }: { run: Recitation; isLatest: boolean }) {
   );
 }
 
-/** An outline for a run still to come. The outlines rise from left to right. */
-function EmptyColumn({ columnIndex }: { columnIndex: number }) {
+/** An outline for a run still to come. */
+function EmptyColumn() {
   const borderColor = useColors().track;
-  const height = (MAX_BAR_HEIGHT * (columnIndex + 2)) / (CHART_RUN_COUNT + 1);
   return (
     <View style={[styles.column, styles.plot]}>
-      <View style={[styles.bar, styles.emptyBar, { height, borderColor }]} />
+      <View style={[styles.bar, styles.emptyBar, { borderColor }]} />
     </View>
   );
 }
@@ -92,5 +91,5 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   plot: { height: PLOT_HEIGHT, justifyContent: 'flex-end' },
   bar: { marginHorizontal: spacing.xxs, borderRadius: radius.word },
-  emptyBar: { borderWidth: 2 },
+  emptyBar: { height: MAX_BAR_HEIGHT, borderWidth: 1 },
 });
