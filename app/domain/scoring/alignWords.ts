@@ -1,6 +1,7 @@
 import { alignExhaustively } from './alignExhaustively';
 import { alignGreedily } from './alignGreedily';
 import { findExactMatches } from './findExactMatches';
+import { MIN_RUN_LENGTH, selectRuns } from './runs';
 import { countTextWords, fillGaps, getHeardLength, getTextLength, getWholeSpan } from './spans';
 import type { LatticePair, Span } from '../spokenForms/types';
 
@@ -8,6 +9,9 @@ import type { LatticePair, Span } from '../spokenForms/types';
 const MAX_CELLS_PER_WORD = 20;
 
 const MIN_DENSE_DIGIT_SHARE = 0.1;
+
+/** Two unrelated English texts share about a sixth of their words in order. */
+const MIN_RELATED_SHARE = 1 / 4;
 
 /** The words at the ends of a run may belong to a longer match, such as `1 de enero`. */
 const ANCHOR_MARGIN = 2;
@@ -47,7 +51,7 @@ function isDenseInDigits({ text, heard }: LatticePair, gap: Span): boolean {
  *
  * A gap that is too large for step 3 is unrelated speech, or a list of numbers that the two sides
  * spell differently. It is first divided at its exact matches or at greedily found runs, whichever
- * cover more words.
+ * cover more words. In unrelated speech, only the parts that border a run of matches are aligned.
  */
 export function alignWords(pair: LatticePair): Span[] {
   const exactMatches = findExactMatches(
@@ -55,6 +59,13 @@ export function alignWords(pair: LatticePair): Span[] {
     pair.heard.terms.map(({ key }) => key),
   );
   const anchors = exactMatches.filter((_, index) => isAnchor(exactMatches, index));
+  const runBoundaries = new Set([
+    0,
+    ...selectRuns(exactMatches, MIN_RUN_LENGTH).flatMap(({ textStart, textEnd }) => [
+      textStart,
+      textEnd,
+    ]),
+  ]);
 
   function alignLargeGap(gap: Span): Span[] {
     const exact = exactMatches.filter(
@@ -62,7 +73,13 @@ export function alignWords(pair: LatticePair): Span[] {
     );
     const greedy = isDenseInDigits(pair, gap) ? alignGreedily(pair, gap) : [];
     const dividers = countTextWords(greedy) > exact.length ? greedy : exact;
-    return fillGaps(gap, dividers, (part) => (isSmall(part) ? alignExhaustively(pair, part) : []));
+    const isRelated =
+      countTextWords(dividers) >=
+      MIN_RELATED_SHARE * Math.min(getTextLength(gap), getHeardLength(gap));
+    return fillGaps(gap, dividers, (part) => {
+      const bordersRun = runBoundaries.has(part.textStart) || runBoundaries.has(part.textEnd);
+      return (isRelated || bordersRun) && isSmall(part) ? alignExhaustively(pair, part) : [];
+    });
   }
 
   return fillGaps(getWholeSpan(pair), anchors, (gap) =>
