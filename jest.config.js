@@ -35,6 +35,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker retains each file's copy of React Native, and would grow past 3 GB without a restart.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedConfig,
