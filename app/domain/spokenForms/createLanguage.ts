@@ -2,7 +2,7 @@ import { foldWord } from '../text/foldWord';
 import { getLanguageTable } from './languages/getLanguageTable';
 import type { LanguageTable, Template } from './languages/types';
 import { memoize } from './memoize';
-import { choice, literal, optional, sequence, type Pattern } from './pattern';
+import { createChoice, createLiteral, makeOptional, createSequence, type Pattern } from './pattern';
 
 type Variables = Partial<Record<string, Pattern | null>>;
 
@@ -26,15 +26,19 @@ export function createLanguage(locale: string): Language {
     const options = (isOptional ? slot.slice(0, -1) : slot)
       .split('|')
       .map((option) =>
-        option.startsWith('{') ? (variables[option.slice(1, -1)] ?? null) : literal(fold(option)),
+        option.startsWith('{')
+          ? (variables[option.slice(1, -1)] ?? null)
+          : createLiteral(fold(option)),
       );
-    return isOptional ? optional(choice(...options)) : choice(...options);
+    return isOptional ? makeOptional(createChoice(...options)) : createChoice(...options);
   }
 
   function parseTemplate(template: Template, variables: Variables = {}): Pattern | null {
     const alternatives = template.split(', ').map((alternative) => alternative.split(' '));
-    return choice(
-      ...alternatives.map((slots) => sequence(...slots.map((slot) => parseSlot(slot, variables)))),
+    return createChoice(
+      ...alternatives.map((slots) =>
+        createSequence(...slots.map((slot) => parseSlot(slot, variables))),
+      ),
     );
   }
 

@@ -1,7 +1,7 @@
 import type { Language } from './createLanguage';
 import { createTerm, normalizeNotation, type Term } from './createTerm';
 import { memoize } from './memoize';
-import { buildNodes, choice, literal, type ReadingNode } from './pattern';
+import { buildNodes, createChoice, createLiteral, type ReadingNode } from './pattern';
 import type { AcceptedSpelling } from '../records/text';
 import { splitWords } from '../text/splitWords';
 import { MAX_RULE_INPUT_LENGTH, readInContext } from './rules/readInContext';
@@ -25,9 +25,10 @@ function createReadings(allNodes: readonly ReadingNode[]): Readings {
 }
 
 function readTerm({ written, key, hasDigit }: Term, language: Language): Readings {
-  if (written.length > MAX_RULE_INPUT_LENGTH) return createReadings(buildNodes(literal(key), 1));
-  const pattern = choice(
-    hasDigit ? literal(key) : null,
+  if (written.length > MAX_RULE_INPUT_LENGTH)
+    return createReadings(buildNodes(createLiteral(key), 1));
+  const pattern = createChoice(
+    hasDigit ? createLiteral(key) : null,
     readWord(normalizeNotation(written, language.locale), language),
     hasDigit || written === 'I' ? null : readRomanNumeral(written, language),
   );
@@ -36,7 +37,7 @@ function readTerm({ written, key, hasDigit }: Term, language: Language): Reading
 
 function readElision({ key }: Term, { table }: Language): readonly ReadingNode[] {
   const expansions = table.expandElision?.(key) ?? [];
-  return buildNodes(choice(...expansions.map(literal)), 1);
+  return buildNodes(createChoice(...expansions.map(createLiteral)), 1);
 }
 
 /**
@@ -52,7 +53,7 @@ export function createLatticeBuilder(language: Language) {
     for (const { word, heard } of acceptedSpellings) {
       const { key } = getTerm(word);
       const heardKeys = splitWords(heard).map((heardWord) => getTerm(heardWord).key);
-      const nodes = buildNodes(literal(heardKeys.join('') || key), 1);
+      const nodes = buildNodes(createLiteral(heardKeys.join('') || key), 1);
       nodesByKey.set(key, nodes.concat(nodesByKey.get(key) ?? []));
     }
     return nodesByKey;

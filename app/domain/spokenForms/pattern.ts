@@ -22,25 +22,25 @@ export type Pattern = (next: readonly ReadingNode[]) => readonly ReadingNode[];
 /** The one reading that has no letters. */
 export const SILENT: Pattern = (next) => next;
 
-export function literal(letters: string): Pattern {
+export function createLiteral(letters: string): Pattern {
   return letters === '' ? SILENT : (next) => [{ letters, next }];
 }
 
 /** Reads all `parts` in order. A null part has no reading, so neither has the sequence. */
-export function sequence(...parts: (Pattern | null)[]): Pattern | null {
+export function createSequence(...parts: (Pattern | null)[]): Pattern | null {
   if (!parts.every((part) => part !== null)) return null;
   return (next) => parts.reduceRight((nodes, part) => part(nodes), next);
 }
 
 /** Reads any one of `options`, or returns null when none has a reading. */
-export function choice(...options: (Pattern | null)[]): Pattern | null {
+export function createChoice(...options: (Pattern | null)[]): Pattern | null {
   const patterns = options.filter((option) => option !== null);
   if (patterns.length <= 1) return patterns[0] ?? null;
   return (next) => patterns.flatMap((pattern) => pattern(next));
 }
 
-export function optional(pattern: Pattern | null): Pattern | null {
-  return choice(pattern, SILENT);
+export function makeOptional(pattern: Pattern | null): Pattern | null {
+  return createChoice(pattern, SILENT);
 }
 
 /** Returns the first nodes of the graph of `pattern`, which reads `wordCount` written words. */

@@ -3,14 +3,14 @@ import { cleanText } from './cleanText';
 import { detectDirection } from './detectDirection';
 import { findParagraphs } from './findParagraphs';
 import { readRows } from './readRows';
-import { tokenize } from './tokenize';
+import { tokenizeBody } from './tokenize';
 import type { IndexRange, Line, Paragraph, ParsedText, Word } from './types';
 
 /** Derives the words, lines and sections of `body`. docs/text-parsing.md describes the rules. */
 export function parseText(body: string): ParsedText {
   const text = cleanText(body);
   const rows = readRows(text);
-  const tokenization = tokenize(body, text, rows);
+  const tokenization = tokenizeBody(body, text, rows);
   const { tokens } = tokenization;
 
   const words: Word[] = [];

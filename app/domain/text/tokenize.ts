@@ -27,7 +27,7 @@ export interface Tokenization {
 }
 
 /** Splits `text`, which is `cleanText(body)`, into tokens whose source ranges cover `body`. */
-export function tokenize(body: string, text: string, rows: readonly Row[]): Tokenization {
+export function tokenizeBody(body: string, text: string, rows: readonly Row[]): Tokenization {
   const rowSpans = rows.flatMap((row) => row.spans);
   const maskedText = maskInlineSpans(maskSpans(text, rowSpans));
   const wordMatches = [...maskedText.matchAll(WORD_PATTERN)];

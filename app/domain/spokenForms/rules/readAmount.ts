@@ -1,5 +1,5 @@
 import type { Language } from '../createLanguage';
-import { choice, optional, sequence, type Pattern } from '../pattern';
+import { createChoice, makeOptional, createSequence, type Pattern } from '../pattern';
 import { parseDecimal, shiftDecimal, type Decimal } from './decimal';
 import {
   readByPairs,
@@ -24,24 +24,30 @@ function readFraction(text: string, language: Language): Pattern | null {
   if (top === undefined) return null;
   const { read, table } = language;
   const isOne = top === '1';
-  const numerator = choice(readCardinal(Number(top), language), isOne ? read(table.article) : null);
+  const numerator = createChoice(
+    readCardinal(Number(top), language),
+    isOne ? read(table.article) : null,
+  );
   const denominator = read(table.denominators?.[Number(bottom)]);
   const withoutNumerator = isOne ? denominator : null;
-  const fraction = choice(
+  const fraction = createChoice(
     read(table.fraction, {
       numerator,
       ordinal: readOrdinal(Number(bottom), language),
       cardinal: readCardinal(Number(bottom), language),
     }),
-    sequence(numerator, denominator),
+    createSequence(numerator, denominator),
   );
-  if (whole === undefined) return choice(fraction, withoutNumerator);
+  if (whole === undefined) return createChoice(fraction, withoutNumerator);
 
   // Without both the conjunction and the numerator, `3 1/4` would read as "three quarters".
   const conjunction = read(table.conjunction);
-  return sequence(
+  return createSequence(
     readCardinal(Number(whole), language),
-    choice(sequence(optional(conjunction), fraction), sequence(conjunction, withoutNumerator)),
+    createChoice(
+      createSequence(makeOptional(conjunction), fraction),
+      createSequence(conjunction, withoutNumerator),
+    ),
   );
 }
 
@@ -53,16 +59,16 @@ export function readDecimal(decimal: Decimal, language: Language): Pattern | nul
   const significant = shiftDecimal(decimal, 0);
   const fraction = FRACTION_BY_DECIMALS.get(decimals);
   const readDecimals = (digits: string) =>
-    sequence(
-      significant.whole === '' ? optional(integer) : integer,
+    createSequence(
+      significant.whole === '' ? makeOptional(integer) : integer,
       language.read(language.table.decimalPoint),
-      choice(
+      createChoice(
         readDigits(digits, language),
         digits.length > 1 ? readPadded(digits, language) : null,
         readByPairs(digits, language),
       ),
     );
-  return choice(
+  return createChoice(
     readDecimals(decimals),
     significant.decimals === decimals ? null : readDecimal(significant, language),
     fraction ? readFraction(`${significant.whole} ${fraction}`.trim(), language) : null,
@@ -72,15 +78,15 @@ export function readDecimal(decimal: Decimal, language: Language): Pattern | nul
 /** Reads 2500000 as "two point five million", and 500000 as "half a million". */
 function readWithScaleWord(decimal: Decimal, language: Language): Pattern | null {
   const exponents = LARGE_SCALE_EXPONENTS.filter((exponent) => decimal.whole.length >= exponent);
-  return choice(
+  return createChoice(
     ...exponents.map((exponent) => {
       const mantissa = shiftDecimal(decimal, -exponent);
       if (mantissa.decimals.length > 3) return null;
       const { read, table } = language;
-      const link = optional(
-        choice(read(table.unitLink), mantissa.whole === '' ? read(table.fractionLink) : null),
+      const link = makeOptional(
+        createChoice(read(table.unitLink), mantissa.whole === '' ? read(table.fractionLink) : null),
       );
-      return sequence(readDecimal(mantissa, language), link, read(table.scales?.[exponent]));
+      return createSequence(readDecimal(mantissa, language), link, read(table.scales?.[exponent]));
     }),
   );
 }
@@ -89,5 +95,5 @@ function readWithScaleWord(decimal: Decimal, language: Language): Pattern | null
 export function readAmount(text: string, language: Language): Pattern | null {
   const decimal = parseDecimal(text, language.table.hasDecimalComma);
   if (decimal === null) return readFraction(text, language);
-  return choice(readDecimal(decimal, language), readWithScaleWord(decimal, language));
+  return createChoice(readDecimal(decimal, language), readWithScaleWord(decimal, language));
 }

@@ -1,5 +1,5 @@
 import type { Language } from '../createLanguage';
-import { choice, optional, sequence, type Pattern } from '../pattern';
+import { createChoice, makeOptional, createSequence, type Pattern } from '../pattern';
 import { readCardinal, readInteger, readOrdinal } from './readInteger';
 
 const MIN_ABBREVIATION_LENGTH = 3;
@@ -29,7 +29,7 @@ export function readCalendarName(text: string, language: Language): Pattern | nu
   const names = `${months} ${weekdays}`
     .split(' ')
     .filter((name) => isAbbreviationOf(name, text, language));
-  return choice(...names.map((name) => language.read(name)));
+  return createChoice(...names.map((name) => language.read(name)));
 }
 
 function parseDate(text: string, locale: string): DateFields | null {
@@ -47,7 +47,7 @@ function parseDate(text: string, locale: string): DateFields | null {
 }
 
 function readCardinalOrOrdinal(value: number, language: Language): Pattern | null {
-  return choice(readCardinal(value, language), readOrdinal(value, language));
+  return createChoice(readCardinal(value, language), readOrdinal(value, language));
 }
 
 /** Reads a date: `15 January`, `Jan 15th 2024`, `15/01/2024`, `2024-01-15`. */
@@ -68,5 +68,9 @@ export function readDate(text: string, language: Language): Pattern | null {
     monthNumber: isMonthNumeric && year ? readCardinalOrOrdinal(Number(month), language) : null,
   });
   if (year === undefined) return dayAndMonth;
-  return sequence(dayAndMonth, optional(read(table.yearLink)), readInteger(year, language));
+  return createSequence(
+    dayAndMonth,
+    makeOptional(read(table.yearLink)),
+    readInteger(year, language),
+  );
 }

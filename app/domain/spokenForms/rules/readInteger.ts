@@ -1,5 +1,5 @@
 import type { Language } from '../createLanguage';
-import { choice, optional, sequence, SILENT, type Pattern } from '../pattern';
+import { createChoice, makeOptional, createSequence, SILENT, type Pattern } from '../pattern';
 
 /** Longer digit strings are not exact as a JavaScript number, and are read digit by digit. */
 const MAX_CARDINAL_DIGITS = 15;
@@ -16,13 +16,13 @@ export function readOrdinal(value: number, language: Language): Pattern | null {
 /** Reads `digits` one at a time: "double oh seven". */
 export function readDigits(digits: string, language: Language): Pattern | null {
   const repeats = digits.match(/(\d)\1{0,2}/g) ?? [];
-  return sequence(
+  return createSequence(
     ...repeats.map((repeat) => {
       const digit = readCardinal(Number(repeat[0]), language);
       if (repeat.length === 1) return digit;
-      return choice(
-        sequence(...Array.from(repeat, () => digit)),
-        sequence(language.read(language.table.digitRepeats?.[repeat.length]), digit),
+      return createChoice(
+        createSequence(...Array.from(repeat, () => digit)),
+        createSequence(language.read(language.table.digitRepeats?.[repeat.length]), digit),
       );
     }),
   );
@@ -33,7 +33,7 @@ export function readPadded(digits: string, language: Language): Pattern | null {
   if (digits.length > MAX_CARDINAL_DIGITS) return null;
   const value = Number(digits);
   const zeros = digits.slice(0, -String(value).length);
-  return sequence(readDigits(zeros, language), readCardinal(value, language));
+  return createSequence(readDigits(zeros, language), readCardinal(value, language));
 }
 
 /** Reads 1905 as "nineteen oh five" and "nineteen hundred and five". */
@@ -41,7 +41,7 @@ function readByHundreds(digits: string, language: Language): Pattern | null {
   if (!/^[1-9]\d{2,3}$/.test(digits)) return null;
   const { read, table } = language;
   const low = Number(digits.slice(-2));
-  const andLow = sequence(optional(read(table.conjunction)), readCardinal(low, language));
+  const andLow = createSequence(makeOptional(read(table.conjunction)), readCardinal(low, language));
   return read(table.hundreds, {
     high: readCardinal(Number(digits.slice(0, -2)), language),
     paddedLow: low === 0 ? null : readPadded(digits.slice(-2), language),
@@ -52,12 +52,12 @@ function readByHundreds(digits: string, language: Language): Pattern | null {
 /** Reads `digits` two at a time, as phone numbers and long decimals often are. */
 export function readByPairs(digits: string, language: Language): Pattern | null {
   if (digits.length < 4 || digits.length % 2 === 1) return null;
-  return sequence(...(digits.match(/../g) ?? []).map((pair) => readPadded(pair, language)));
+  return createSequence(...(digits.match(/../g) ?? []).map((pair) => readPadded(pair, language)));
 }
 
 /** Reads a string of digits in every usual way. */
 export function readInteger(digits: string, language: Language): Pattern | null {
-  return choice(
+  return createChoice(
     readPadded(digits, language),
     digits.length > 1 ? readDigits(digits, language) : null,
     readByHundreds(digits, language),

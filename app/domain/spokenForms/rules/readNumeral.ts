@@ -1,5 +1,5 @@
 import type { Language } from '../createLanguage';
-import { choice, optional, sequence, type Pattern } from '../pattern';
+import { createChoice, makeOptional, createSequence, type Pattern } from '../pattern';
 import { readAmount } from './readAmount';
 import { readCardinal, readOrdinal } from './readInteger';
 
@@ -26,11 +26,11 @@ export function readDecade(text: string, language: Language): Pattern | null {
   const [, century = '', decade] = DECADE.exec(text) ?? [];
   if (decade === undefined) return null;
   const readPlural = (value: number) => language.read(language.table.spellDecade?.(value));
-  return choice(
+  return createChoice(
     readPlural(Number(century + decade)),
     century === ''
       ? null
-      : sequence(readCardinal(Number(century), language), readPlural(Number(decade) || 100)),
+      : createSequence(readCardinal(Number(century), language), readPlural(Number(decade) || 100)),
   );
 }
 
@@ -46,8 +46,8 @@ export function readRomanNumeral(written: string, language: Language): Pattern |
     0,
   );
   const { read, table } = language;
-  return choice(
+  return createChoice(
     suffix === '' ? readCardinal(value, language) : null,
-    sequence(optional(read(table.regnalArticle)), readOrdinal(value, language)),
+    createSequence(makeOptional(read(table.regnalArticle)), readOrdinal(value, language)),
   );
 }

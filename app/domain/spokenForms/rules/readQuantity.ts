@@ -1,5 +1,12 @@
 import type { Language } from '../createLanguage';
-import { choice, literal, optional, sequence, SILENT, type Pattern } from '../pattern';
+import {
+  createChoice,
+  createLiteral,
+  makeOptional,
+  createSequence,
+  SILENT,
+  type Pattern,
+} from '../pattern';
 import { CURRENCY_BY_SIGN } from './currencySigns';
 import { parseDecimal, shiftDecimal } from './decimal';
 import { parseQuantity, type Quantity } from './parseQuantity';
@@ -9,7 +16,7 @@ import { readUnit } from './readUnit';
 
 /** Reads an amount before a noun, where 1 may be an article. */
 function readCount(amount: string, language: Language): Pattern | null {
-  return choice(
+  return createChoice(
     readAmount(amount, language),
     amount === '1' ? language.read(language.table.article) : null,
   );
@@ -24,7 +31,7 @@ function readWithTrailingHalf(
   const [, whole] = /^([1-9]\d*)(?:[.,]5| 1\/2)$/.exec(amount) ?? [];
   if (whole === undefined) return null;
   const conjunction = language.read(language.table.conjunction);
-  return sequence(readCount(whole, language), noun, conjunction, readAmount('1/2', language));
+  return createSequence(readCount(whole, language), noun, conjunction, readAmount('1/2', language));
 }
 
 /** Reads the amount with its scale: "two point five million", "two million five hundred thousand". */
@@ -32,10 +39,10 @@ function readScaledAmount({ amount, scale }: Quantity, language: Language): Patt
   const { read, table } = language;
   const number = readCount(amount, language);
   if (scale === null) return number;
-  const scaleWord = choice(read(table.scales?.[scale.exponent]), literal(scale.key));
+  const scaleWord = createChoice(read(table.scales?.[scale.exponent]), createLiteral(scale.key));
   const decimal = parseDecimal(amount, table.hasDecimalComma);
-  return choice(
-    sequence(number, optional(read(table.unitLink)), scaleWord),
+  return createChoice(
+    createSequence(number, makeOptional(read(table.unitLink)), scaleWord),
     readWithTrailingHalf(amount, scaleWord, language),
     decimal && readDecimal(shiftDecimal(decimal, scale.exponent), language),
   );
@@ -53,17 +60,17 @@ function readPrice(amount: string, currency: string, language: Language): Patter
   const cents = readCardinal(Number(centDigits), language);
   const subunit = read(table.subunits?.get(currency) ?? table.subunits?.get('default'));
   const name = read(table.currencies?.get(currency));
-  return choice(
-    sequence(
+  return createChoice(
+    createSequence(
       readCount(whole || '0', language),
-      optional(read(table.unitLink)),
+      makeOptional(read(table.unitLink)),
       name,
-      optional(read(table.conjunction)),
+      makeOptional(read(table.conjunction)),
       cents,
-      optional(subunit),
+      makeOptional(subunit),
     ),
     whole === ''
-      ? sequence(cents, subunit, optional(sequence(read(table.unitLink), name)))
+      ? createSequence(cents, subunit, makeOptional(createSequence(read(table.unitLink), name)))
       : read(table.priceWithoutCurrency, {
           amount: readInteger(whole, language),
           cents: readPadded(centDigits, language),
@@ -84,14 +91,14 @@ function readUnsigned(quantity: Quantity, language: Language): Pattern | null {
   const unit = currency ? read(table.currencies?.get(currency)) : readUnit(symbol, language);
   if (unit === null) return null;
   const isFraction = /\/|^0?\.5$/.test(amount);
-  const link = choice(read(table.unitLink), isFraction ? read(table.fractionLink) : null);
-  const linkedUnit = sequence(optional(link), unit);
+  const link = createChoice(read(table.unitLink), isFraction ? read(table.fractionLink) : null);
+  const linkedUnit = createSequence(makeOptional(link), unit);
   // Speakers often omit the currency after a scale word: "we raised five million".
   const isUnitOptional = currency !== undefined && (scale !== null || amount.endsWith('000'));
-  return choice(
-    sequence(
+  return createChoice(
+    createSequence(
       readScaledAmount(quantity, language),
-      isUnitOptional ? optional(linkedUnit) : linkedUnit,
+      isUnitOptional ? makeOptional(linkedUnit) : linkedUnit,
     ),
     scale ? null : readWithTrailingHalf(amount, unit, language),
     currency && !scale ? readPrice(amount, currency, language) : null,
@@ -102,8 +109,8 @@ function readUnsigned(quantity: Quantity, language: Language): Pattern | null {
 function readRangeStart(quantity: Quantity, language: Language): Pattern | null {
   const { rangeStart: amount } = quantity;
   if (amount === null) return SILENT;
-  return sequence(
-    choice(readAmount(amount, language), readUnsigned({ ...quantity, amount }, language)),
+  return createSequence(
+    createChoice(readAmount(amount, language), readUnsigned({ ...quantity, amount }, language)),
     language.read(language.table.rangeLink),
   );
 }
@@ -111,9 +118,9 @@ function readRangeStart(quantity: Quantity, language: Language): Pattern | null 
 /** Reads a number with its sign, scale and unit or currency: `-5`, `$2.5M`, `10-20 km`. */
 export function readQuantity(text: string, language: Language): Pattern | null {
   const { read, table } = language;
-  return choice(
+  return createChoice(
     ...parseQuantity(text, language).map((quantity) =>
-      sequence(
+      createSequence(
         quantity.isNegative ? read(table.minus) : SILENT,
         readRangeStart(quantity, language),
         readUnsigned(quantity, language),

@@ -1,6 +1,6 @@
 import type { Language } from '../createLanguage';
 import type { Term } from '../createTerm';
-import { choice, type Pattern } from '../pattern';
+import { createChoice, type Pattern } from '../pattern';
 import { readInteger, readOrdinal } from './readInteger';
 import { readQuantity } from './readQuantity';
 
@@ -21,7 +21,7 @@ export function readChapterAndVerse(text: string, language: Language): Pattern |
 export function readBookName({ written, key }: Term, { read, table }: Language): Pattern | null {
   if (!CAPITALIZED_WORD.test(written)) return null;
   const books = table.books?.split(' ').filter((book) => book.startsWith(key)) ?? [];
-  return choice(...books.map((book) => read(book)));
+  return createChoice(...books.map((book) => read(book)));
 }
 
 /** Reads the number of `1 Corinthians` or `I Kings` as an ordinal. */

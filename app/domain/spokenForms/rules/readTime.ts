@@ -1,5 +1,5 @@
 import type { Language } from '../createLanguage';
-import { choice, optional, sequence, SILENT, type Pattern } from '../pattern';
+import { createChoice, makeOptional, createSequence, SILENT, type Pattern } from '../pattern';
 import { readCardinal, readPadded } from './readInteger';
 import { readUnit } from './readUnit';
 
@@ -14,7 +14,7 @@ function readHourName(hour: number, { read, table }: Language): Pattern | null {
 
 /** Reads an hour of the 24-hour clock. The 12-hour reading of 0 needs a written a.m. */
 function readHour(hour: number, hasPeriod: boolean, language: Language): Pattern | null {
-  return choice(
+  return createChoice(
     readCardinal(hour, language),
     hour > 12 ? readCardinal(hour % 12 || 12, language) : null,
     hour === 0 && hasPeriod ? readCardinal(12, language) : null,
@@ -24,11 +24,11 @@ function readHour(hour: number, hasPeriod: boolean, language: Language): Pattern
 
 /** Reads `1:02:03` as "one hour two minutes and three seconds". */
 function readDuration(fields: readonly string[], language: Language): Pattern | null {
-  const conjunction = optional(language.read(language.table.conjunction));
+  const conjunction = makeOptional(language.read(language.table.conjunction));
   const [hours = null, minutes = null, seconds = null] = ['h', 'min', 's'].map((symbol, index) =>
-    sequence(readCardinal(Number(fields[index]), language), readUnit(symbol, language)),
+    createSequence(readCardinal(Number(fields[index]), language), readUnit(symbol, language)),
   );
-  return sequence(hours, conjunction, minutes, conjunction, seconds);
+  return createSequence(hours, conjunction, minutes, conjunction, seconds);
 }
 
 /** Reads a time of day: `8:05`, `2 p.m.`, `14h30`, `11.30 Uhr`. */
@@ -42,31 +42,31 @@ export function readTime(text: string, language: Language): Pattern | null {
   const hour = hasPeriod ? (Number(hourDigits) % 12) + periodOffset : Number(hourDigits);
   const minute = Number(minuteDigits);
   const variables = {
-    hour: choice(readHour(hour, hasPeriod, language), readPadded(hourDigits, language)),
+    hour: createChoice(readHour(hour, hasPeriod, language), readPadded(hourDigits, language)),
     hourName: minute === 0 ? readHourName(hour, language) : null,
     nextHour: readHour(hour + 1, hasPeriod, language),
     minute: readCardinal(minute, language),
     paddedMinute: readPadded(minuteDigits, language),
     minutesLeft: minute > 30 ? readCardinal(60 - minute, language) : null,
   };
-  const hourAndMinute = choice(
+  const hourAndMinute = createChoice(
     read(minute === 0 ? table.time.onTheHour : table.time.anyMinute, variables),
     read(table.time.byMinute[minute], variables),
   );
-  const clock = choice(
+  const clock = createChoice(
     Number(secondDigits) > 0 ? null : hourAndMinute,
     secondDigits === undefined
       ? null
       : readDuration([hourDigits, minuteDigits, secondDigits], language),
   );
 
-  const periodWords = choice(
+  const periodWords = createChoice(
     read(hour >= 12 && hour < 24 ? table.time.pm : table.time.am),
     hour >= 18 || hour < 6 ? read(table.time.night) : null,
   );
-  if (hasPeriod) return choice(sequence(clock, periodWords), variables.hourName);
+  if (hasPeriod) return createChoice(createSequence(clock, periodWords), variables.hourName);
   // With a decimal point, a bare `2.30` is a number.
   if (!table.hasDecimalComma && /^[\d.]+$/.test(text)) return null;
   const is24HourClock = hour > 12 || /^0|h/.test(text);
-  return sequence(clock, is24HourClock ? optional(periodWords) : SILENT);
+  return createSequence(clock, is24HourClock ? makeOptional(periodWords) : SILENT);
 }

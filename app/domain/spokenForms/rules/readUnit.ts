@@ -1,5 +1,5 @@
 import type { Language } from '../createLanguage';
-import { choice, sequence, type Pattern } from '../pattern';
+import { createChoice, createSequence, type Pattern } from '../pattern';
 
 /** The units whose folded prefix `m` is milli. `expandMilliPrefix` marks the others: `mW`, `mJ`. */
 const USUAL_MILLI_SYMBOL = /^m[mglsv]$/;
@@ -12,10 +12,10 @@ function splitPrefix(symbol: string): [prefix: string, unit: string] {
 
 function readSimpleUnit(symbol: string, { read, table }: Language): Pattern | null {
   const [prefix, unit] = splitPrefix(symbol);
-  return choice(
+  return createChoice(
     read(table.units?.get(symbol)),
     read(table.metricUnits?.get(symbol)),
-    sequence(read(table.metricPrefixes?.get(prefix)), read(table.metricUnits?.get(unit))),
+    createSequence(read(table.metricPrefixes?.get(prefix)), read(table.metricUnits?.get(unit))),
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Language } from '../createLanguage';
-import { choice, literal, sequence, SILENT, type Pattern } from '../pattern';
+import { createChoice, createLiteral, createSequence, SILENT, type Pattern } from '../pattern';
 import { CURRENCY_BY_SIGN } from './currencySigns';
 import { readDate } from './readDate';
 import { readDecade, readWrittenOrdinal } from './readNumeral';
@@ -26,13 +26,13 @@ const PLAIN_WORD = /^[\p{L}\p{M}']*$/u;
 
 /** Reads one or more words that together write a quantity, an ordinal, a time or a date. */
 export function readNumericExpression(text: string, language: Language): Pattern | null {
-  return choice(...NUMERIC_RULES.map((rule) => rule(text, language)));
+  return createChoice(...NUMERIC_RULES.map((rule) => rule(text, language)));
 }
 
 /** Reads an abbreviation, a symbol, a currency sign or a unit symbol in full. */
 function readLongForms(key: string, language: Language): Pattern | null {
   const { read, table } = language;
-  return choice(
+  return createChoice(
     read(table.abbreviations?.get(key)),
     read(table.currencies?.get(CURRENCY_BY_SIGN.get(key) ?? '')),
     readUnit(key, language),
@@ -43,19 +43,22 @@ function readLongForms(key: string, language: Language): Pattern | null {
 function readSpellings(text: string, language: Language): Pattern | null {
   const key = language.fold(text);
   const spellings = new Set([key, ...(language.table.respell?.(key) ?? [key.replaceAll("'", '')])]);
-  return choice(...Array.from(spellings, literal), readLongForms(key || text, language));
+  return createChoice(
+    ...Array.from(spellings, createLiteral),
+    readLongForms(key || text, language),
+  );
 }
 
 /** Reads `7.2-millimeter`, `24/7` or `$20/mo` part by part. Odd indexes are the separators. */
 function readSeparatedParts(parts: readonly string[], language: Language): Pattern | null {
   const { read, table } = language;
-  return sequence(
+  return createSequence(
     ...parts.map((part, index) => {
       if (index % 2 === 0) return readWord(part, language);
       const [left = '', right = ''] = [parts[index - 1], parts[index + 1]];
       // Without its slash, `1/10` would read as 110.
       const isProperFraction = part === '/' && Number(left) < Number(right);
-      return choice(
+      return createChoice(
         isProperFraction ? null : SILENT,
         read(table.abbreviations?.get(part)),
         part === '/' ? read(table.per) : null,
@@ -70,7 +73,7 @@ function readSegments(text: string, language: Language): Pattern | null {
   const segments = text.match(SEGMENT) ?? [];
   if (segments.length <= 1 || text.includes('-')) return null;
   const period = language.read(language.table.abbreviations?.get('.'));
-  return sequence(
+  return createSequence(
     ...segments.map((segment, index) => {
       if (segment === '.' && /^\d/.test(segments[index + 1] ?? '')) return period;
       return '()_'.includes(segment) ? SILENT : readWord(segment, language);
@@ -82,13 +85,13 @@ function readSegments(text: string, language: Language): Pattern | null {
 export function readWord(text: string, language: Language): Pattern | null {
   if (PLAIN_WORD.test(text)) return readSpellings(text, language);
   if (/^[^+]+\+$/.test(text)) {
-    return sequence(readWord(text.slice(0, -1), language), readSpellings('+', language));
+    return createSequence(readWord(text.slice(0, -1), language), readSpellings('+', language));
   }
   // Hyphens are split first, so that `9:00-10:30` is a range of times.
   const parts = text.split(HYPHEN.test(text) ? HYPHEN : SLASH_OR_COLON);
-  return choice(
+  return createChoice(
     /\d/.test(text)
-      ? choice(readNumericExpression(text, language), readLongForms(text, language))
+      ? createChoice(readNumericExpression(text, language), readLongForms(text, language))
       : readSpellings(text, language),
     parts.length > 1 ? readSeparatedParts(parts, language) : readSegments(text, language),
   );
