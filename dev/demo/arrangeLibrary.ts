@@ -2,6 +2,7 @@ import type { TextInput } from '@/domain/library/editText';
 import type { TextRecord } from '@/domain/records/text';
 import type { Stores } from '@/stores/createStores';
 
+import { buildTextInput } from './buildTextInput';
 import { saveTranscript } from './saveTranscript';
 
 /** Adds "Counting", whose body is "one two three four", unless `overrides` says otherwise. */
@@ -9,15 +10,7 @@ export function addText(
   { library }: Stores,
   overrides: Partial<TextInput> = {},
 ): Promise<TextRecord> {
-  return library.getState().addText({
-    title: 'Counting',
-    body: 'one two three four',
-    locale: 'en-US',
-    talkAt: null,
-    slotSeconds: null,
-    remindersOn: false,
-    ...overrides,
-  });
+  return library.getState().addText(buildTextInput(overrides));
 }
 
 /** Uses free recitations on a temporary text, which needs one free text slot. */

@@ -1,5 +1,7 @@
+import { buildTextInput } from '@dev/demo/buildTextInput';
+
 import { createStores, loadStores } from '../createStores';
-import { buildRecitationInput, buildTextInput } from './support/inputs';
+import { buildRecitationInput } from './support/inputs';
 import { createStoreServices, launchStores } from './support/launchStores';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2026, 2, 10, 12) }));

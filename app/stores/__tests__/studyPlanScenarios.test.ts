@@ -2,11 +2,12 @@ import type { TextInput } from '@/domain/library/editText';
 import { SAMPLE_TEXT } from '@/domain/library/sampleText';
 import { getWeakLineRanges } from '@/domain/mastery/weakLines';
 import { isReviewDue } from '@/domain/scheduling/reviewQueue';
+import { buildTextInput } from '@dev/demo/buildTextInput';
 import { generateProse } from '@dev/demo/generateProse';
 
 import { getParsedText } from '../getParsedText';
 import { listSteps, performStep, performSteps } from './support/followStudyPlan';
-import { buildRecitationInput, buildTextInput } from './support/inputs';
+import { buildRecitationInput } from './support/inputs';
 import { launchStores } from './support/launchStores';
 
 /** About 18 minutes of speech, due on day 13. */

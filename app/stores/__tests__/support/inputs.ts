@@ -1,4 +1,3 @@
-import type { TextInput } from '@/domain/library/editText';
 import type { RecitationInput } from '@/domain/library/recordRecitation';
 import type { TextRecord } from '@/domain/records/text';
 import { scoreRecitation } from '@/domain/scoring/scoreRecitation';
@@ -8,18 +7,6 @@ import type { IndexRange } from '@/domain/text/types';
 import { createId } from './launchStores';
 import { getParsedText } from '../../getParsedText';
 import type { PracticeRoundInput } from '../../library/rehearsalActions';
-
-export function buildTextInput(overrides: Partial<TextInput> = {}): TextInput {
-  return {
-    title: 'Counting',
-    body: 'one two three four',
-    locale: 'en-US',
-    talkAt: null,
-    slotSeconds: null,
-    remindersOn: false,
-    ...overrides,
-  };
-}
 
 /** Scores `transcript` as a run in the blank view that starts now. */
 export function buildRecitationInput(

@@ -1,8 +1,9 @@
 import { BackupError } from '@/domain/backup/BackupError';
 import type { TextRecord } from '@/domain/records/text';
+import { buildTextInput } from '@dev/demo/buildTextInput';
 import { buildArchive, buildBackup, buildRecitation, buildText } from '@tests/support/builders';
 
-import { buildRecitationInput, buildTextInput } from '../../__tests__/support/inputs';
+import { buildRecitationInput } from '../../__tests__/support/inputs';
 import { launchStores } from '../../__tests__/support/launchStores';
 import { readLibrary } from '../../__tests__/support/readLibrary';
 

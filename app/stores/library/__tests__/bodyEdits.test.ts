@@ -1,6 +1,7 @@
 import { computeReadiness } from '@/domain/scheduling/computeReadiness';
+import { buildTextInput } from '@dev/demo/buildTextInput';
 
-import { buildRecitationInput, buildTextInput } from '../../__tests__/support/inputs';
+import { buildRecitationInput } from '../../__tests__/support/inputs';
 import { launchStores } from '../../__tests__/support/launchStores';
 import { getParsedText } from '../../getParsedText';
 

@@ -1,7 +1,8 @@
 import type { LibraryEntry } from '@/domain/library/LibraryEntry';
 import type { RecitationInput } from '@/domain/library/recordRecitation';
+import { buildTextInput } from '@dev/demo/buildTextInput';
 
-import { buildRecitationInput, buildTextInput } from '../../__tests__/support/inputs';
+import { buildRecitationInput } from '../../__tests__/support/inputs';
 import { launchStores } from '../../__tests__/support/launchStores';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2026, 2, 10, 12) }));

@@ -1,11 +1,8 @@
 import type { TextInput } from '@/domain/library/editText';
+import { buildTextInput } from '@dev/demo/buildTextInput';
 import { generateProse } from '@dev/demo/generateProse';
 
-import {
-  buildRecitationInput,
-  buildRoundInput,
-  buildTextInput,
-} from '../../__tests__/support/inputs';
+import { buildRecitationInput, buildRoundInput } from '../../__tests__/support/inputs';
 import { launchStores } from '../../__tests__/support/launchStores';
 
 const LONG_BODY = generateProse(5_000);

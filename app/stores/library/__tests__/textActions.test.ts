@@ -1,10 +1,7 @@
 import { TextLimitError } from '@/domain/library/TextLimitError';
+import { buildTextInput } from '@dev/demo/buildTextInput';
 
-import {
-  buildRecitationInput,
-  buildRoundInput,
-  buildTextInput,
-} from '../../__tests__/support/inputs';
+import { buildRecitationInput, buildRoundInput } from '../../__tests__/support/inputs';
 import { launchStores } from '../../__tests__/support/launchStores';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2026, 2, 10, 12) }));

@@ -1,6 +1,7 @@
 import type { TextInput } from '@/domain/library/editText';
+import { buildTextInput } from '@dev/demo/buildTextInput';
 
-import { buildRecitationInput, buildTextInput } from '../../__tests__/support/inputs';
+import { buildRecitationInput } from '../../__tests__/support/inputs';
 import { type LaunchedStores, launchStores } from '../../__tests__/support/launchStores';
 
 const MINUTE_MS = 60_000;

@@ -1,3 +1,4 @@
+import { buildTextInput } from '@dev/demo/buildTextInput';
 import {
   buildArchive,
   buildBackup,
@@ -7,11 +8,7 @@ import {
   buildTimedRun,
 } from '@tests/support/builders';
 
-import {
-  buildRecitationInput,
-  buildRoundInput,
-  buildTextInput,
-} from '../../__tests__/support/inputs';
+import { buildRecitationInput, buildRoundInput } from '../../__tests__/support/inputs';
 import { type LaunchedStores, launchStores } from '../../__tests__/support/launchStores';
 import { readLibrary } from '../../__tests__/support/readLibrary';
 import type { LibraryState } from '../../libraryStore';
