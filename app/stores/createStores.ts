@@ -7,6 +7,7 @@ import type { ReminderScheduler } from '@/services/ReminderScheduler';
 import { createStorage } from '@/storage/createStorage';
 
 import { createEntitlementStore } from './entitlementStore';
+import type { PracticeRoundInput } from './library/rehearsalActions';
 import { createLibraryStore } from './libraryStore';
 import { createReminderStore } from './reminderStore';
 import { createSettingsStore } from './settingsStore';
@@ -38,7 +39,17 @@ export function createStores(services: StoreServices) {
     getDefaultLocale: () => settings.getState().settings.locale,
   });
   const reminders = createReminderStore({ library, settings, reminderScheduler, appLifecycle });
-  return { library, settings, usage, entitlement, reminders, recoverStorage: storage.recover };
+  // The rounds whose write failed, by revisionId. They outlive the Practice screen.
+  const unsavedRounds = new Map<string, PracticeRoundInput[]>();
+  return {
+    unsavedRounds,
+    library,
+    settings,
+    usage,
+    entitlement,
+    reminders,
+    recoverStorage: storage.recover,
+  };
 }
 
 export type Stores = ReturnType<typeof createStores>;

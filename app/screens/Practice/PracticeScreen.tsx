@@ -87,7 +87,7 @@ function PracticeContent({ entry, params }: { entry: LibraryEntry; params: Pract
       <ConfirmDialog
         {...leaveConfirmation}
         title="Leave without saving?"
-        message="Your latest practice couldn't be saved. If you leave now, it won't count."
+        message="Your latest practice couldn't be saved. You can come back and try again until you close Heartsay."
         confirmLabel="Leave"
         cancelLabel="Stay"
       />

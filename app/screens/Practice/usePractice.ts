@@ -26,7 +26,7 @@ export type Practice = ReturnType<typeof usePractice>;
 export function usePractice(text: TextRecord, params: PracticeParams) {
   const { haptics } = useServices();
   const setLastHidingMode = useLibraryStore((state) => state.setLastHidingMode);
-  const { hasFailedSave, saveRounds, retrySave } = useRoundSaving();
+  const { hasFailedSave, saveRounds, retrySave } = useRoundSaving(text.revisionId);
   const parsedText = getParsedText(text);
   const canTypeRecall = useMemo(() => supportsTypedRecall(parsedText), [parsedText]);
 

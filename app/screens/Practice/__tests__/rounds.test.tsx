@@ -170,6 +170,22 @@ describe('a failed save', () => {
     expect(await readAttempts()).toEqual(['rrrr']);
   });
 
+  it('on leaving can be retried from the next visit', async () => {
+    const { keyValueStore, readAttempts, readTexts } = await openPractice({
+      startsWithTypedRecall: true,
+    });
+    const [text] = await readTexts();
+    await typeText('First letters', 'ot');
+    keyValueStore.remainingWriteCount = 0;
+    await goBack();
+    keyValueStore.remainingWriteCount = Infinity;
+
+    await openScreen('Practice', { textId: text?.id ?? '' });
+    await pressButton('Try again');
+
+    expect(await readAttempts()).toEqual(['rr--']);
+  });
+
   it('is stored before the next round is', async () => {
     const { readAttempts } = await failSave();
     await pressButton('Next round');
